@@ -1,0 +1,17 @@
+import { ACTIVE_KEYS } from '../ingredients/activeKey';
+import { detectActives } from '../ingredients/detectActives';
+import { parseIngredientList } from '../ingredients/parseIngredientList';
+import type { Product, ProductRecord } from './product';
+
+/** Derives the ingredients and actives of `record`, then applies the user's overrides. */
+export function buildProduct(record: ProductRecord): Product {
+  const ingredients = parseIngredientList(record.ingredientsText);
+  const { actives, traceActives } = detectActives({ ...record, ingredients });
+  const overrides = record.activeOverrides ?? {};
+  return {
+    ...record,
+    ingredients,
+    actives: ACTIVE_KEYS.filter((key) => overrides[key] ?? actives.includes(key)),
+    traceActives: traceActives.filter((key) => overrides[key] === undefined),
+  };
+}

@@ -1,0 +1,4 @@
+/** Returns "1 step" or "2 steps". Hermes has no Intl.PluralRules. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
