@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+
+import backup from '../../../test/fixtures/backup-v1.json';
+import { parseBackup, type ParsedBackup } from './parseBackup';
+
+const TEXT = JSON.stringify(backup);
+const [PRODUCT] = backup.products;
+const [ENTRY] = backup.journalEntries;
+
+function parseText(text: string): ParsedBackup {
+  return parseBackup(new TextEncoder().encode(text));
+}
+
+function stringifyWith(fields: object): string {
+  return JSON.stringify({ ...backup, ...fields });
+}
+
+function reverseKeys(_key: string, value: unknown): unknown {
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
+}
+
+test.each([
+  ['a byte order mark', `\uFEFF${TEXT}`],
+  ['CRLF line endings', `${JSON.stringify(backup, null, 2)}\n`.replaceAll('\n', '\r\n')],
+  ['tab indentation', JSON.stringify(backup, null, '\t')],
+  ['reordered keys', JSON.stringify(backup, reverseKeys)],
+  ['escaped non-ASCII characters', TEXT.replace('è', '\\u00e8')],
+  ['an added entitlement', stringifyWith({ entitlement: { isPro: true }, isPro: true })],
+])('a backup with %s gives the same data', (_description, text) => {
+  expect(parseText(text)).toEqual({ status: 'valid', backup });
+});
+
+test.each([
+  ['an empty file', '', 'empty'],
+  ['only white space', '\uFEFF \r\n', 'empty'],
+  ['plain text', 'Shopping list', 'foreign'],
+  ["another app's JSON", '{"formatVersion":1,"products":[]}', 'foreign'],
+  ['JSON that only mentions the app', '{"name":"dewlayer"}', 'foreign'],
+  ['a truncated backup', TEXT.slice(0, -20), 'malformedJson'],
+  ['a newer format', '{"app":"dewlayer","formatVersion":2}', 'newerFormat'],
+  ['a million nested arrays', `{"app":"dewlayer","products":${'['.repeat(1e6)}`, 'tooDeep'],
+  ['a missing version', stringifyWith({ formatVersion: undefined }), 'invalidRecord'],
+  ['a missing section', stringifyWith({ journalEntries: undefined }), 'invalidRecord'],
+  ['an empty name', stringifyWith({ products: [{ ...PRODUCT, name: '' }] }), 'invalidRecord'],
+  [
+    'a date that does not exist',
+    stringifyWith({ journalEntries: [{ ...ENTRY, date: '2027-02-30' }] }),
+    'invalidRecord',
+  ],
+  [
+    'two entries for one date',
+    stringifyWith({ journalEntries: [ENTRY, { ...ENTRY, id: 'other' }] }),
+    'duplicateDate',
+  ],
+  [
+    'two entries with one id',
+    stringifyWith({ journalEntries: [ENTRY, { ...ENTRY, date: '2027-01-01' }] }),
+    'duplicateId',
+  ],
+  ['two products with one id', stringifyWith({ products: [PRODUCT, PRODUCT] }), 'duplicateId'],
+  ['a product that is also deleted', stringifyWith({ deletedProducts: [PRODUCT] }), 'duplicateId'],
+])('%s is refused', (_description, text, reason) => {
+  expect(parseText(text)).toEqual({ status: 'refused', reason });
+});
+
+test.each(['latin1', 'utf16le'] as const)('a backup re-saved as %s is refused', (encoding) => {
+  expect(parseBackup(Buffer.from(TEXT, encoding))).toEqual({
+    status: 'refused',
+    reason: 'notUtf8',
+  });
+});
+
+test('brackets inside a note do not count as nesting', () => {
+  const journalEntries = [{ ...ENTRY, note: `\\"${'[{'.repeat(100)}` }];
+
+  expect(parseText(stringifyWith({ journalEntries })).status).toBe('valid');
+});
+
+test('every truncation of a backup is refused', () => {
+  const bytes = new TextEncoder().encode(TEXT);
+
+  for (let byteCount = 0; byteCount < bytes.length; byteCount += 1) {
+    expect(parseBackup(bytes.subarray(0, byteCount)).status).toBe('refused');
+  }
+});
+
+test('arbitrary JSON in place of the settings is refused without an exception', () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), (settings) => {
+      expect(parseText(stringifyWith({ settings })).status).toBe('refused');
+    }),
+  );
+});
