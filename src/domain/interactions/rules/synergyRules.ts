@@ -1,0 +1,88 @@
+import { defineRules } from '../interactionRule';
+
+export const SYNERGY_RULES = defineRules('synergy', [
+  {
+    a: 'vitamin_c',
+    b: 'vitamin_e',
+    evidence: 'study',
+    note: 'In a test of one formula on pig skin, the pair held off sun damage better than each did alone.',
+    advice: 'Apply them in the morning, before sunscreen.',
+  },
+  {
+    a: 'vitamin_c',
+    b: 'ferulic_acid',
+    evidence: 'study',
+    note: 'In one vitamin C and E serum, ferulic acid kept the formula stable and doubled its protection from UV.',
+    advice: 'A single serum with both works best. You still need sunscreen.',
+  },
+  {
+    a: 'vitamin_c',
+    b: 'sunscreen',
+    evidence: 'study',
+    note: 'In a test on pig skin, sunscreen protected better with vitamin C.',
+    advice: 'Apply vitamin C early and finish with sunscreen.',
+  },
+  {
+    a: 'aha',
+    b: 'sunscreen',
+    evidence: 'label',
+    note: 'Skin burns more easily on an AHA, and sunscreen makes up for it.',
+    advice: 'Use sunscreen every day, until a week after your last AHA.',
+  },
+  {
+    a: 'hydroquinone',
+    b: 'sunscreen',
+    evidence: 'label',
+    note: 'Dark patches return with very little sun, so sunscreen protects your progress.',
+    advice: 'Don’t skip a day of sunscreen.',
+  },
+  {
+    a: 'retinoid',
+    b: 'niacinamide',
+    evidence: 'study',
+    note: 'People got used to tretinoin more easily with a cream that had niacinamide, panthenol and vitamin E.',
+    advice: 'If you can, start the niacinamide two weeks before the retinoid, then keep both.',
+  },
+  {
+    a: 'retinoid',
+    b: 'ceramide',
+    evidence: 'study',
+    note: 'People on adapalene and benzoyl peroxide had less dryness when they used ceramides.',
+    advice: 'Use your moisturizer twice a day.',
+  },
+  {
+    a: 'retinoid',
+    b: 'clindamycin',
+    evidence: 'study',
+    note: 'In trials, tretinoin and clindamycin did more for acne as a pair.',
+    advice: 'Follow your prescriber’s directions.',
+  },
+  {
+    a: 'retinoid',
+    b: 'dapsone',
+    evidence: 'study',
+    note: 'In a trial, tazarotene did more for acne when dapsone was added.',
+    advice: 'Follow your prescriber’s directions.',
+  },
+  {
+    a: 'benzoyl_peroxide',
+    b: 'clindamycin',
+    evidence: 'study',
+    note: 'In trials, these did more for acne as a pair.',
+    advice: 'Follow your prescriber’s directions.',
+  },
+  {
+    a: 'niacinamide',
+    b: 'acetyl_glucosamine',
+    evidence: 'study',
+    note: 'Dark spots faded more with this pair than with a plain cream. Neither was tested alone.',
+    advice: 'Apply them morning and night, and wear sunscreen.',
+  },
+  {
+    a: 'niacinamide',
+    b: 'tranexamic_acid',
+    evidence: 'study',
+    note: 'Skin tone grew more even with this pair than with a plain cream. Neither was tested alone.',
+    advice: 'Apply them morning and night, and wear sunscreen.',
+  },
+]);
