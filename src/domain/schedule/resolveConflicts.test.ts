@@ -1,0 +1,192 @@
+import { createProduct } from '../../../test/createProduct';
+import { formatWeekdays } from '../calendar/weekday';
+import type { Product, ProductRecord } from '../products/product';
+import { resolveConflicts } from './resolveConflicts';
+
+/** Returns a nightly product whose name is its ingredient list. */
+function createNightly(ingredientsText: string, fields: Partial<ProductRecord> = {}): Product {
+  return createProduct({ name: ingredientsText, ingredientsText, usage: 'pm', ...fields });
+}
+
+function planSchedules(...products: Product[]): string[] {
+  return resolveConflicts(products).products.map((product, index) => {
+    if (product === products[index]) return 'unchanged';
+    const days = product.weekdays.length === 7 ? 'daily' : formatWeekdays(product.weekdays, 1);
+    return `${product.usage} ${days}`;
+  });
+}
+
+function getUnresolvedReasons(...products: Product[]): string[] {
+  return resolveConflicts(products).unresolvedFindings.map(({ reason }) => reason);
+}
+
+const retinol = createNightly('Retinol');
+const acid = createNightly('Glycolic Acid');
+const tretinoin = createNightly('Tretinoin', { isScheduleLocked: true });
+const peroxide = createNightly('Benzoyl Peroxide', { usage: 'both' });
+
+describe('retinoids and AHAs', () => {
+  test('become four retinoid nights, two acid nights and a rest night', () => {
+    expect(planSchedules(retinol, acid)).toEqual(['pm Mon, Wed, Fri, Sun', 'pm Tue, Sat']);
+  });
+
+  test('alternate evenings even when the acid is also used in the morning', () => {
+    expect(planSchedules(retinol, { ...acid, usage: 'both' })).toEqual(
+      planSchedules(retinol, acid),
+    );
+  });
+
+  test('an acid keeps two of its mornings when every evening is locked', () => {
+    expect(planSchedules(tretinoin, { ...acid, usage: 'both' })).toEqual([
+      'unchanged',
+      'am Tue, Sat',
+    ]);
+  });
+
+  test('a weekly peel stays, and the retinoid gives up that night and a rest night', () => {
+    expect(planSchedules(retinol, { ...acid, weekdays: [0] })).toEqual([
+      'pm Mon, Tue, Wed, Thu, Sat',
+      'unchanged',
+    ]);
+  });
+
+  test('an acid on six nights is cut back instead of leaving the retinoid one night', () => {
+    expect(planSchedules(retinol, { ...acid, weekdays: [1, 2, 3, 4, 5, 6] })).toEqual([
+      'pm Mon, Wed, Fri, Sun',
+      'pm Tue, Sat',
+    ]);
+  });
+
+  test('an acid leaves a rest night beside five locked nights', () => {
+    expect(planSchedules({ ...tretinoin, weekdays: [1, 2, 3, 4, 5] }, acid)).toEqual([
+      'unchanged',
+      'pm Sat',
+    ]);
+  });
+
+  test('a once-weekly acid moves to a free night', () => {
+    expect(planSchedules({ ...tretinoin, weekdays: [6] }, { ...acid, weekdays: [6] })).toEqual([
+      'unchanged',
+      'pm Sun',
+    ]);
+  });
+
+  test('two acids share the two acid nights, which are not consecutive', () => {
+    const [, ...acidSchedules] = planSchedules(retinol, acid, createNightly('Mandelic Acid'));
+
+    expect(acidSchedules).toEqual(['pm Sat', 'pm Mon']);
+  });
+
+  test('two retinoids get separate nights', () => {
+    expect(planSchedules(createNightly('Retinal'), retinol, acid)).toEqual([
+      'pm Wed, Sun',
+      'pm Mon, Thu',
+      'pm Tue, Sat',
+    ]);
+  });
+});
+
+describe('benzoyl peroxide', () => {
+  test('keeps its mornings beside tretinoin', () => {
+    expect(planSchedules(tretinoin, peroxide)).toEqual(['unchanged', 'am daily']);
+  });
+
+  test('moves to the morning on its own weekdays, so a nightly retinoid is unchanged', () => {
+    expect(planSchedules(retinol, { ...peroxide, usage: 'pm', weekdays: [1, 2, 3] })).toEqual([
+      'unchanged',
+      'am Mon, Tue, Wed',
+    ]);
+  });
+
+  test('takes the morning and leaves the evening to hydroquinone', () => {
+    expect(planSchedules(peroxide, createNightly('Hydroquinone', { usage: 'both' }))).toEqual([
+      'am daily',
+      'pm daily',
+    ]);
+  });
+
+  test('does not move into a morning conflict', () => {
+    const morningDapsone = createNightly('Dapsone', { usage: 'am', weekdays: [0, 6] });
+
+    expect(planSchedules(tretinoin, { ...peroxide, usage: 'pm' }, morningDapsone)).toEqual([
+      'unchanged',
+      'am Mon, Tue, Wed, Thu, Fri',
+      'unchanged',
+    ]);
+  });
+});
+
+describe('among equal plans', () => {
+  test('an acid avoids the nights of another exfoliant', () => {
+    const salicylic = createNightly('Salicylic Acid', { weekdays: [2, 0] });
+
+    expect(planSchedules({ ...tretinoin, weekdays: [1, 3, 5] }, acid, salicylic)).toEqual([
+      'unchanged',
+      'pm Thu, Sat',
+      'unchanged',
+    ]);
+  });
+
+  test('the rest night is the night of a weekly exfoliant', () => {
+    const salicylic = createNightly('Salicylic Acid', { weekdays: [0] });
+
+    expect(planSchedules(retinol, acid, salicylic).join()).not.toContain('Sun');
+  });
+
+  test('one retinoid moves instead of two acids', () => {
+    const products = ['Retinol', 'Glycolic Acid', 'Mandelic Acid'].map((ingredientsText) =>
+      createNightly(ingredientsText, { weekdays: [6] }),
+    );
+
+    expect(planSchedules(...products)).toEqual(['pm Sun', 'unchanged', 'unchanged']);
+  });
+});
+
+describe('unresolved findings', () => {
+  const antibiotics = [createNightly('Clindamycin'), createNightly('Erythromycin')];
+
+  test('two unlocked antibiotics are not rescheduled', () => {
+    expect(planSchedules(...antibiotics)).toEqual(['unchanged', 'unchanged']);
+  });
+
+  test('two antibiotics need a prescriber', () => {
+    expect(getUnresolvedReasons(...antibiotics)).toEqual(['needsPrescriber']);
+  });
+
+  test('two locked products have fixed schedules', () => {
+    expect(getUnresolvedReasons(tretinoin, { ...acid, isScheduleLocked: true })).toEqual([
+      'fixedSchedules',
+    ]);
+  });
+
+  test('an evening acid has no free routine beside a locked nightly retinoid', () => {
+    expect(getUnresolvedReasons(tretinoin, acid)).toEqual(['noFreeRoutine']);
+  });
+
+  test('do not prevent the removal of other findings', () => {
+    expect(planSchedules(tretinoin, acid, peroxide)).toEqual([
+      'unchanged',
+      'unchanged',
+      'am daily',
+    ]);
+  });
+
+  test('eight products that all conflict leave one finding in seven evenings', () => {
+    const products = Array.from({ length: 8 }, (_, index) =>
+      createNightly('Retinol, Glycolic Acid', { id: `blend-${index}` }),
+    );
+
+    expect(getUnresolvedReasons(...products)).toEqual(['noFreeRoutine']);
+  });
+});
+
+test('resolves 200 conflicting products', () => {
+  const products = Array.from({ length: 50 }, (_, index) =>
+    [retinol, acid, peroxide, createNightly('Hydroquinone')].map((product) => ({
+      ...product,
+      id: `${product.id}-${index}`,
+    })),
+  ).flat();
+
+  expect(getUnresolvedReasons(...products)).toEqual([]);
+});

@@ -1,0 +1,51 @@
+import type { Product } from '../products/product';
+import { findWeekConflicts, type WeekConflict } from './findWeekConflicts';
+import { planWeek } from './planWeek';
+import { hasFixedSchedule, needsPrescriber } from './scheduleLimits';
+
+/**
+ * Why a plan leaves a finding:
+ * - `needsPrescriber`: it is between two antibiotics.
+ * - `fixedSchedules`: both products are locked or are sun protection.
+ * - `noFreeRoutine`: every routine that a product may take has a conflict.
+ */
+export type UnresolvedReason = 'needsPrescriber' | 'fixedSchedules' | 'noFreeRoutine';
+
+export interface UnresolvedFinding extends WeekConflict {
+  reason: UnresolvedReason;
+}
+
+export interface WeekPlan {
+  /** In the input order. Only `usage` and `weekdays` change, and only on a copy. */
+  products: Product[];
+  unresolvedFindings: UnresolvedFinding[];
+}
+
+/**
+ * Proposes schedules with no avoid finding in any of the 14 routines, and names the findings that
+ * remain. docs/ingredient-rules.md describes the steps.
+ */
+export function resolveConflicts(products: readonly Product[]): WeekPlan {
+  let plannedProducts = [...products];
+  let conflicts = findWeekConflicts(products);
+
+  // A pass that leaves conflicts may have freed routines. Repeating until a pass removes none
+  // also guarantees that a second call changes nothing.
+  while (conflicts.length > 0) {
+    const nextProducts = planWeek(plannedProducts, conflicts);
+    const nextConflicts = findWeekConflicts(nextProducts);
+    if (nextConflicts.length >= conflicts.length) break;
+    plannedProducts = nextProducts;
+    conflicts = nextConflicts;
+  }
+
+  return {
+    products: plannedProducts,
+    unresolvedFindings: conflicts.map((conflict) => ({ ...conflict, reason: getReason(conflict) })),
+  };
+}
+
+function getReason({ rule, products }: WeekConflict): UnresolvedReason {
+  if (needsPrescriber(rule)) return 'needsPrescriber';
+  return products.every(hasFixedSchedule) ? 'fixedSchedules' : 'noFreeRoutine';
+}
