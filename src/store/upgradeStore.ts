@@ -15,7 +15,8 @@ export interface UpgradeState {
   requestedFeature: ProFeature | null;
   price: Price;
   activeAction: BillingAction | null;
-  /** The result of the last action since the sheet opened. */
+  /** The last action started since the sheet opened, and its result once it has ended. */
+  lastAction: BillingAction | null;
   outcome: BillingOutcome | null;
   /** Calls `onUnlocked` at once, or opens the sheet and calls it when that closes with Pro. */
   requirePro: (feature: ProFeature, onUnlocked?: () => void) => void;
@@ -50,7 +51,7 @@ export function createUpgradeStore({ entitlement }: Dependencies): UpgradeStore 
 
     function showSheet(requestedFeature: ProFeature | null, onUnlocked?: () => void): void {
       continuation = onUnlocked;
-      set({ isSheetOpen: true, requestedFeature, outcome: null });
+      set({ isSheetOpen: true, requestedFeature, lastAction: null, outcome: null });
       void loadPrice();
     }
 
@@ -59,6 +60,7 @@ export function createUpgradeStore({ entitlement }: Dependencies): UpgradeStore 
       requestedFeature: null,
       price: { status: 'loading' },
       activeAction: null,
+      lastAction: null,
       outcome: null,
 
       requirePro: (feature, onUnlocked) => {
@@ -77,7 +79,7 @@ export function createUpgradeStore({ entitlement }: Dependencies): UpgradeStore 
 
       runAction: async (action) => {
         if (get().activeAction !== null) return null;
-        set({ activeAction: action, outcome: null });
+        set({ activeAction: action, lastAction: action, outcome: null });
         if (get().price.status === 'unavailable') void loadPrice();
 
         const { buyPro, restorePurchase } = entitlement.getState();
