@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/base/Button';
+import { Sheet } from '@/components/base/Sheet';
+import { TextField } from '@/components/base/TextField';
+
+interface RenameSheetProps {
+  initialName: string;
+  onRename: (name: string) => void;
+  onClose: () => void;
+}
+
+/** Every way of closing the sheet keeps the typed name. A blank name changes nothing. */
+export function RenameSheet({ initialName, onRename, onClose }: RenameSheetProps): ReactElement {
+  const [text, setText] = useState(initialName);
+
+  function finishEditing(): void {
+    onRename(text.trim() || initialName);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title="Edit ingredient"
+      onClose={finishEditing}
+      footer={<Button label="Done" onPress={finishEditing} />}
+    >
+      <TextField
+        label="Name on the label"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={finishEditing}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Sheet>
+  );
+}
