@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-import type { Weekday } from './weekday';
+import { listWeekdaysFrom, type Weekday } from './weekday';
 
 export const LocalDateSchema = v.pipe(
   v.string(),
@@ -31,4 +31,11 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 
 export function getWeekday(date: LocalDate): Weekday {
   return parseLocalDate(date).getDay() as Weekday;
+}
+
+/** Returns the seven dates of the week that contains `date`. */
+export function listWeekDates(date: LocalDate, firstWeekday: Weekday): LocalDate[] {
+  const weekdays = listWeekdaysFrom(firstWeekday);
+  const dateIndex = weekdays.indexOf(getWeekday(date));
+  return weekdays.map((_weekday, index) => addLocalDays(date, index - dateIndex));
 }

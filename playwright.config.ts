@@ -1,0 +1,42 @@
+import { execSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const PORT = 8203;
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
+/** Set this to use a running `npm run dev` in place of a new export. */
+const previewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    permissions: ['camera'],
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `expo export --platform web --output-dir dist dev && expo serve --port ${PORT} dev/dist`,
+        port: PORT,
+        timeout: 600_000,
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      },
+});

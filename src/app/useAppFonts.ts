@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import boldFont from 'pretendard-std/dist/public/static/PretendardStd-Bold.otf';
+import regularFont from 'pretendard-std/dist/public/static/PretendardStd-Regular.otf';
+import semiboldFont from 'pretendard-std/dist/public/static/PretendardStd-SemiBold.otf';
+
+import { FONT_FAMILIES } from '@/theme/textStyles';
+
+/** Returns true once loading has ended. After an error the app runs with the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    ...Ionicons.font,
+    [FONT_FAMILIES.regular]: regularFont,
+    [FONT_FAMILIES.semibold]: semiboldFont,
+    [FONT_FAMILIES.bold]: boldFont,
+  });
+  return isLoaded || error !== null;
+}

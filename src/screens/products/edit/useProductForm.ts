@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { StackParams } from '@/app/routes';
+import { validateIngredientsText } from '@/domain/ingredients/validateIngredientsText';
+import { buildProduct } from '@/domain/products/buildProduct';
+import type { Product, ProductRecord } from '@/domain/products/product';
+import { createBlankRecord, type ProductDraft, resolveDraft } from '@/domain/products/productDraft';
+import { mergeIntoIngredientsText } from '@/domain/scanner/mergeIntoIngredientsText';
+import { useProductStore, useServices } from '@/store/appContext';
+
+interface ProductForm {
+  draft: ProductDraft;
+  record: ProductRecord;
+  /** `record` with its derived fields. Text past the limits is not analysed. */
+  product: Product;
+  changeFields: (changes: Partial<ProductRecord>) => void;
+}
+
+/** Holds the unsaved product and merges each scanned label into it once. */
+export function useProductForm({
+  productId,
+  scannedLabel,
+}: StackParams['ProductEdit']): ProductForm {
+  const { device } = useServices();
+  const storedProduct = useProductStore((state) =>
+    state.products.find(({ id }) => id === productId),
+  );
+  const [draft, setDraft] = useState<ProductDraft>(() => ({
+    original: storedProduct ?? createBlankRecord(device.createId(), new Date()),
+    isNew: !storedProduct,
+    changes: {},
+  }));
+  const [mergedLabel, setMergedLabel] = useState(scannedLabel);
+
+  const changeFields = useCallback((changes: Partial<ProductRecord>) => {
+    setDraft((current) => ({ ...current, changes: { ...current.changes, ...changes } }));
+  }, []);
+
+  const record = useMemo(() => resolveDraft(draft), [draft]);
+  const product = useMemo(
+    () =>
+      buildProduct(
+        validateIngredientsText(record.ingredientsText)
+          ? { ...record, ingredientsText: '' }
+          : record,
+      ),
+    [record],
+  );
+
+  if (scannedLabel && scannedLabel !== mergedLabel) {
+    const { ingredientsText, isOrderUnknown } = mergeIntoIngredientsText(
+      record.ingredientsText,
+      scannedLabel.ingredientNames,
+    );
+    setMergedLabel(scannedLabel);
+    changeFields({ ingredientsText });
+    if (isOrderUnknown || scannedLabel.isOrderUnknown)
+      changeFields({ isIngredientOrderUnknown: true });
+  }
+
+  return { draft, record, product, changeFields };
+}
