@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { WEEKDAYS } from '@/domain/calendar/weekday';
 import { ACTIVE_KEYS, type ActiveKey } from '@/domain/ingredients/activeKey';
