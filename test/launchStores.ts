@@ -1,10 +1,11 @@
-import { EMPTY_USER_DATA, type UserData } from '@/domain/backup/userData';
+import type { UserData } from '@/domain/backup/userData';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import { createRepository } from '@/storage/createRepository';
 import { createStores, type Stores } from '@/store/createStores';
 
 import { FakeBilling } from '../dev/FakeBilling';
 import { FakeNotifications } from '../dev/FakeNotifications';
+import { seedUserData } from '../dev/seedUserData';
 import { FakeBackupFiles } from './FakeBackupFiles';
 import { FakeStorage } from './FakeStorage';
 
@@ -22,19 +23,10 @@ export async function launchStores(storage: KeyValueStorage): Promise<LaunchedSt
   return { ...stores, backupFiles, notifications };
 }
 
-/** Stores `userData` in generation 2 of an empty `storage`. */
-export async function seedStorage(
-  storage: KeyValueStorage,
-  userData: Partial<UserData>,
-): Promise<void> {
-  const repository = createRepository(storage);
-  await repository.open();
-  await repository.replaceUserData({ ...EMPTY_USER_DATA, ...userData });
-}
-
+/** Returns a storage that holds `userData` in generation 2. */
 export async function createSeededStorage(userData: Partial<UserData>): Promise<FakeStorage> {
   const storage = new FakeStorage();
-  await seedStorage(storage, userData);
+  await seedUserData(storage, userData);
   return storage;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { UserData } from '@/domain/backup/userData';
 import { addLocalDays } from '@/domain/calendar/localDate';

@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import type { UserData } from '@/domain/backup/userData';
 import { type Entitlement, EntitlementSchema } from '@/domain/entitlement/entitlement';
+import { listEntries } from '@/domain/journal/journalCalendar';
 import type { JournalEntry } from '@/domain/journal/journalEntry';
 import { type Run, RunSchema } from '@/domain/runner/run';
 import type { Settings } from '@/domain/settings/settings';
@@ -33,6 +36,8 @@ import { writeJson } from './writeJson';
 export interface LaunchData {
   catalog: ProductCatalog;
   storedSettings: StoredSettings;
+  /** The number of unreadable records when the user last dismissed the notice about them. */
+  acknowledgedCount: number;
 }
 
 type OpenResult = { status: 'opened'; launchData: LaunchData } | { status: RootFailure };
@@ -64,6 +69,7 @@ export interface Repository {
     userData: UserData,
     onProgress?: (fraction: number) => void,
   ) => Promise<LaunchData>;
+  writeAcknowledgedCount: (count: number) => Promise<void>;
   readRun: () => Promise<Run | null>;
   writeRun: (run: Run | null) => Promise<void>;
   readEntitlement: () => Promise<Entitlement | null>;
@@ -101,13 +107,15 @@ export function createRepository(storage: KeyValueStorage): Repository {
         const generation = await openRoot(storage);
         if (typeof generation !== 'number') return { status: generation };
         const keys = getGenerationKeys(generation);
-        const [productRows, storedSettings] = await Promise.all([
+        const [productRows, storedSettings, countText] = await Promise.all([
           readProductRows(storage, keys),
           readSettings(storage, keys),
+          storage.getItem(keys.acknowledgedCount),
         ]);
         await selectGeneration(generation, productRows);
         const catalog = toProductCatalog(productRows);
-        return { status: 'opened', launchData: { catalog, storedSettings } };
+        const acknowledgedCount = parseRecord(v.number(), countText) ?? 0;
+        return { status: 'opened', launchData: { catalog, storedSettings, acknowledgedCount } };
       }),
 
     rebuildRoot: () => enqueueTask(() => rebuildRoot(storage)),
@@ -139,7 +147,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
           userData: {
             products: catalog.products,
             deletedProducts: catalog.deletedProducts,
-            journalEntries: Object.values(journal.entriesByMonth).flat(),
+            journalEntries: listEntries(journal.entriesByMonth),
             settings: storedSettings.settings,
           },
           unreadableRecordCount:
@@ -158,8 +166,12 @@ export function createRepository(storage: KeyValueStorage): Repository {
         return {
           catalog: toProductCatalog(productRows),
           storedSettings: { settings: userData.settings, unreadableRecordCount: 0 },
+          acknowledgedCount: 0,
         };
       }),
+
+    writeAcknowledgedCount: (count) =>
+      enqueueWhenOpen(({ keys }) => writeJson(storage, keys.acknowledgedCount, count)),
 
     readRun: () =>
       enqueueWhenOpen(async ({ keys }) => parseRecord(RunSchema, await storage.getItem(keys.run))),

@@ -41,3 +41,9 @@ test('a version 1 run opens with every field', async () => {
 
   expect(await repository.readRun()).toMatchObject(storageFixture['g3:run']);
 });
+
+test('a version 1 acknowledged count opens', async () => {
+  const repository = createRepository(createFixtureStorage());
+
+  expect(await repository.open()).toMatchObject({ launchData: { acknowledgedCount: 1 } });
+});

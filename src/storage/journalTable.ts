@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { LocalDate } from '@/domain/calendar/localDate';
+import { getMonth } from '@/domain/journal/journalCalendar';
 import { type JournalEntry, JournalEntrySchema } from '@/domain/journal/journalEntry';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 
@@ -11,10 +12,6 @@ export interface Journal {
   /** Keyed by YYYY-MM, newest entry first. A month without entries is absent. */
   entriesByMonth: Record<string, JournalEntry[]>;
   unreadableRecordCount: number;
-}
-
-export function getMonth(date: LocalDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
 }
 
 export function groupEntriesByMonth(entries: JournalEntry[]): Map<string, JournalEntry[]> {

@@ -10,6 +10,7 @@ export interface GenerationKeys {
   journalPrefix: string;
   settings: string;
   run: string;
+  acknowledgedCount: string;
 }
 
 export function getGenerationKeys(generation: number): GenerationKeys {
@@ -20,6 +21,7 @@ export function getGenerationKeys(generation: number): GenerationKeys {
     journalPrefix: `${prefix}journal:`,
     settings: `${prefix}settings`,
     run: `${prefix}run`,
+    acknowledgedCount: `${prefix}acknowledged-count`,
   };
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backup';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/backup/userData';

@@ -18,14 +18,21 @@ export type DataFailure = 'readFailed' | RootFailure;
 
 type ProgressListener = (fraction: number) => void;
 
+export interface SavedBackup {
+  backup: Backup;
+  exceedsSizeLimit: boolean;
+}
+
 export interface DataState {
   status: 'loading' | 'ready' | DataFailure;
+  acknowledgedCount: LaunchData['acknowledgedCount'];
   /** Never rejects. A retry keeps the failure status until it has a result. */
   loadData: () => Promise<void>;
   /** Leaves the 'rootMissing' status by adopting the stored data. */
   recoverData: () => Promise<void>;
+  acknowledgeUnreadableRecords: (count: number) => Promise<void>;
   /** Resolves when the share sheet closes. */
-  saveBackup: (onProgress?: ProgressListener) => Promise<{ backup: Backup; byteCount: number }>;
+  saveBackup: (onProgress?: ProgressListener) => Promise<SavedBackup>;
   /** Resolves to null when the user cancels. It changes no data. */
   pickBackup: () => Promise<ParsedBackup | null>;
   /** Replaces all user data or none of it, and keeps the entitlement. */
@@ -48,71 +55,81 @@ interface Dependencies {
 export function createDataStore(dependencies: Dependencies): DataStore {
   const { repository, services, entitlement, products, settings, journal, runner } = dependencies;
 
-  async function resetStores({ catalog, storedSettings }: LaunchData): Promise<void> {
-    products.getState().setCatalog(catalog);
-    settings.setState(storedSettings);
-    journal.setState(journal.getInitialState());
-    await runner.getState().loadRun();
-  }
-
   /** A failure is ignored: the next launch retries, and the system also empties the cache. */
   function removeTemporaryFiles(): Promise<unknown> {
     return Promise.allSettled([services.backupFiles.removeTemporaryFiles()]);
   }
 
-  return createStore<DataState>()((set, get) => ({
-    status: 'loading',
+  return createStore<DataState>()((set, get) => {
+    async function resetStores(launchData: LaunchData): Promise<void> {
+      products.getState().setCatalog(launchData.catalog);
+      settings.setState(launchData.storedSettings);
+      journal.setState(journal.getInitialState());
+      set({ acknowledgedCount: launchData.acknowledgedCount });
+      await runner.getState().loadRun();
+    }
 
-    loadData: async () => {
-      try {
-        const result = await repository.open();
-        if (result.status !== 'opened') {
-          set({ status: result.status });
+    return {
+      status: 'loading',
+      acknowledgedCount: 0,
+
+      loadData: async () => {
+        try {
+          const result = await repository.open();
+          if (result.status !== 'opened') {
+            set({ status: result.status });
+            return;
+          }
+          await entitlement.getState().loadEntitlement();
+          await resetStores(result.launchData);
+        } catch {
+          set({ status: 'readFailed' });
           return;
         }
-        await entitlement.getState().loadEntitlement();
-        await resetStores(result.launchData);
-      } catch {
-        set({ status: 'readFailed' });
-        return;
-      }
-      set({ status: 'ready' });
-      await removeTemporaryFiles();
-    },
+        set({ status: 'ready' });
+        await removeTemporaryFiles();
+      },
 
-    recoverData: async () => {
-      await repository.rebuildRoot();
-      await get().loadData();
-    },
+      recoverData: async () => {
+        await repository.rebuildRoot();
+        await get().loadData();
+      },
 
-    saveBackup: async (onProgress) => {
-      const { userData, unreadableRecordCount } = await repository.readUserData(onProgress);
-      const now = new Date();
-      const backup = createBackup(userData, unreadableRecordCount, now);
-      const text = JSON.stringify(backup);
-      await services.backupFiles.shareFile(`dewlayer-backup-${toLocalDate(now)}.json`, text);
-      // The file is already shared, so failing to store its date does not fail the backup.
-      await Promise.allSettled([
-        settings.getState().updateSettings(() => ({ lastBackupAt: backup.createdAt })),
-      ]);
-      return { backup, byteCount: new TextEncoder().encode(text).length };
-    },
+      acknowledgeUnreadableRecords: async (count) => {
+        await repository.writeAcknowledgedCount(count);
+        set({ acknowledgedCount: count });
+      },
 
-    pickBackup: async () => {
-      const file = await services.backupFiles.pickFile(MAX_BACKUP_BYTE_COUNT);
-      if (file.status === 'cancelled') return null;
-      if (file.status === 'tooLarge') return { status: 'refused', reason: 'tooLarge' };
-      return parseBackup(file.bytes);
-    },
+      saveBackup: async (onProgress) => {
+        const { userData, unreadableRecordCount } = await repository.readUserData(onProgress);
+        const now = new Date();
+        const backup = createBackup(userData, unreadableRecordCount, now);
+        const text = JSON.stringify(backup);
+        await services.backupFiles.shareFile(`dewlayer-backup-${toLocalDate(now)}.json`, text);
+        // The file is already shared, so failing to store its date does not fail the backup.
+        await Promise.allSettled([
+          settings.getState().updateSettings(() => ({ lastBackupAt: backup.createdAt })),
+        ]);
+        const byteCount = new TextEncoder().encode(text).length;
+        return { backup, exceedsSizeLimit: byteCount > MAX_BACKUP_BYTE_COUNT };
+      },
 
-    restoreBackup: async (userData, onProgress) => {
-      await resetStores(await repository.replaceUserData(userData, onProgress));
-    },
+      pickBackup: async () => {
+        const file = await services.backupFiles.pickFile(MAX_BACKUP_BYTE_COUNT);
+        if (file.status === 'cancelled') return null;
+        if (file.status === 'tooLarge') return { status: 'refused', reason: 'tooLarge' };
+        return parseBackup(file.bytes);
+      },
 
-    deleteAllData: async () => {
-      await resetStores(await repository.replaceUserData(EMPTY_USER_DATA));
-      // The data is already erased, so a failed cancellation does not fail the deletion.
-      await Promise.allSettled([services.notifications.cancelAll(), removeTemporaryFiles()]);
-    },
-  }));
+      restoreBackup: async (userData, onProgress) => {
+        await resetStores(await repository.replaceUserData(userData, onProgress));
+      },
+
+      deleteAllData: async () => {
+        await resetStores(await repository.replaceUserData(EMPTY_USER_DATA));
+        // The data is already erased, so a failed cancellation does not fail the deletion.
+        await Promise.allSettled([services.notifications.cancelAll(), removeTemporaryFiles()]);
+      },
+    };
+  });
 }

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/domain/calendar/localDate';
+import { getMonth } from '@/domain/journal/journalCalendar';
 import type { JournalEntry } from '@/domain/journal/journalEntry';
 import type { Repository } from '@/storage/createRepository';
-import { getMonth, type Journal } from '@/storage/journalTable';
+import type { Journal } from '@/storage/journalTable';
 
 export interface JournalState extends Journal {
   status: 'idle' | 'loading' | 'ready' | 'failed';

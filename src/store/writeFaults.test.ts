@@ -1,11 +1,12 @@
 import type { UserData } from '@/domain/backup/userData';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 
+import { seedUserData } from '../../dev/seedUserData';
 import { createJournalEntry } from '../../test/createJournalEntry';
 import { createProductRecord } from '../../test/createProduct';
 import { FakeAndroidStorage } from '../../test/FakeAndroidStorage';
 import { FakeIosStorage } from '../../test/FakeIosStorage';
-import { launchStores, readStoredData, seedStorage } from '../../test/launchStores';
+import { launchStores, readStoredData } from '../../test/launchStores';
 import type { Stores } from './createStores';
 
 type FaultyStorage = FakeAndroidStorage | FakeIosStorage;
@@ -79,7 +80,7 @@ describe.each([
 
     async function attemptAction(shouldFail: (index: number) => boolean): Promise<Attempt> {
       const seededStorage = new StorageClass();
-      await seedStorage(seededStorage, OLD_DATA);
+      await seedUserData(seededStorage, OLD_DATA);
       const storage = seededStorage.relaunch();
       const stores = await launchStores(storage);
       storage.shouldFailOperation = shouldFail;

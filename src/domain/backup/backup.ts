@@ -10,20 +10,23 @@ export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 30;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 
+/** These times are displayed, and TimestampSchema accepts forms that `Date` cannot parse. */
+const BackupTimeSchema = v.pipe(
+  TimestampSchema,
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+);
+
 /** Parsing drops unknown fields, so a file cannot carry an entitlement. */
 export const BackupSchema = v.object({
   app: v.literal(BACKUP_APP_ID),
   formatVersion: v.literal(BACKUP_FORMAT_VERSION),
-  createdAt: v.pipe(
-    TimestampSchema,
-    v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
-  ),
+  createdAt: BackupTimeSchema,
   /** Stored records that could not be read when the backup was made, and are not in it. */
   unreadableRecordCount: v.pipe(v.number(), v.integer(), v.minValue(0)),
   products: v.array(ProductRecordSchema),
   deletedProducts: v.array(ProductSummarySchema),
   journalEntries: v.array(JournalEntrySchema),
-  settings: SettingsSchema,
+  settings: v.object({ ...SettingsSchema.entries, lastBackupAt: v.optional(BackupTimeSchema) }),
 });
 
 export type Backup = v.InferOutput<typeof BackupSchema>;

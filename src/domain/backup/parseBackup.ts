@@ -24,11 +24,17 @@ export type BackupRefusal =
   | 'duplicateDate'
   | 'duplicateId';
 
-export type ParsedBackup =
-  { status: 'valid'; backup: Backup } | { status: 'refused'; reason: BackupRefusal };
+export interface RefusedBackup {
+  status: 'refused';
+  reason: BackupRefusal;
+  /** The path of the invalid field, or the repeated date or id. */
+  detail?: string;
+}
 
-function refuseBackup(reason: BackupRefusal): ParsedBackup {
-  return { status: 'refused', reason };
+export type ParsedBackup = { status: 'valid'; backup: Backup } | RefusedBackup;
+
+function refuseBackup(reason: BackupRefusal, detail?: string): RefusedBackup {
+  return { status: 'refused', reason, detail };
 }
 
 /** Returns null when `bytes` is not UTF-8. The decoder removes a byte order mark. */
@@ -40,8 +46,13 @@ function decodeUtf8(bytes: Uint8Array): string | null {
   }
 }
 
-function hasDuplicates(values: string[]): boolean {
-  return new Set(values).size < values.length;
+function findDuplicate(values: string[]): string | undefined {
+  const seenValues = new Set<string>();
+  for (const value of values) {
+    if (seenValues.has(value)) return value;
+    seenValues.add(value);
+  }
+  return undefined;
 }
 
 function validateBackup(json: unknown): ParsedBackup {
@@ -50,13 +61,17 @@ function validateBackup(json: unknown): ParsedBackup {
     return refuseBackup('newerFormat');
   }
   const result = v.safeParse(BackupSchema, json, { abortEarly: true });
-  if (!result.success) return refuseBackup('invalidRecord');
+  if (!result.success) {
+    return refuseBackup('invalidRecord', v.getDotPath(result.issues[0]) ?? undefined);
+  }
 
   const { products, deletedProducts, journalEntries } = result.output;
-  if (hasDuplicates(journalEntries.map(({ date }) => date))) return refuseBackup('duplicateDate');
-  const productIds = [...products, ...deletedProducts].map(({ id }) => id);
-  const entryIds = journalEntries.map(({ id }) => id);
-  if (hasDuplicates(productIds) || hasDuplicates(entryIds)) return refuseBackup('duplicateId');
+  const duplicateDate = findDuplicate(journalEntries.map(({ date }) => date));
+  if (duplicateDate) return refuseBackup('duplicateDate', duplicateDate);
+  const duplicateId =
+    findDuplicate([...products, ...deletedProducts].map(({ id }) => id)) ??
+    findDuplicate(journalEntries.map(({ id }) => id));
+  if (duplicateId) return refuseBackup('duplicateId', duplicateId);
   return { status: 'valid', backup: result.output };
 }
 
