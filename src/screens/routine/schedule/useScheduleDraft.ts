@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+
+import type { Weekday } from '@/domain/calendar/weekday';
+import { getFindingKey } from '@/domain/interactions/findInteractions';
+import type { Product } from '@/domain/products/product';
+import { findWeekConflicts, type WeekConflict } from '@/domain/schedule/findWeekConflicts';
+import { resolveConflicts, type UnresolvedFinding } from '@/domain/schedule/resolveConflicts';
+
+export interface ScheduleChange {
+  before: Product;
+  after: Product;
+}
+
+export interface ScheduleDraft {
+  /** All products, with the plan and the user's edits applied. */
+  products: Product[];
+  /** One for each product that the plan changes. */
+  changes: ScheduleChange[];
+  /** The findings of `products` that the plan could not remove. */
+  unresolvedFindings: UnresolvedFinding[];
+  /** The findings of `products` that come from the user's edits. */
+  editConflicts: WeekConflict[];
+  hasEdits: boolean;
+  setWeekdays: (productId: string, weekdays: Weekday[]) => void;
+}
+
+/** Plans a week for `savedProducts` and rechecks it after each edit. */
+export function useScheduleDraft(savedProducts: Product[]): ScheduleDraft {
+  const plan = useMemo(() => resolveConflicts(savedProducts), [savedProducts]);
+  const [edits, setEdits] = useState({ plan, products: plan.products });
+  // Edits belong to one plan. They are dropped when a saved product changes and so does the plan.
+  const products = edits.plan === plan ? edits.products : plan.products;
+
+  const { unresolvedFindings, editConflicts } = useMemo(() => {
+    const reasons = new Map(
+      plan.unresolvedFindings.map((finding) => [getFindingKey(finding), finding.reason]),
+    );
+    const conflicts = findWeekConflicts(products);
+    return {
+      unresolvedFindings: conflicts.flatMap((conflict) => {
+        const reason = reasons.get(getFindingKey(conflict));
+        return reason ? { ...conflict, reason } : [];
+      }),
+      editConflicts: conflicts.filter((conflict) => !reasons.has(getFindingKey(conflict))),
+    };
+  }, [plan, products]);
+
+  return {
+    products,
+    changes: products.flatMap((after, index) => {
+      const before = savedProducts[index];
+      return before && before !== plan.products[index] ? { before, after } : [];
+    }),
+    unresolvedFindings,
+    editConflicts,
+    hasEdits: products.some(
+      ({ weekdays }, index) => weekdays.join() !== plan.products[index]?.weekdays.join(),
+    ),
+    setWeekdays: (productId, weekdays) =>
+      setEdits({
+        plan,
+        products: products.map((product) =>
+          product.id === productId ? { ...product, weekdays } : product,
+        ),
+      }),
+  };
+}
