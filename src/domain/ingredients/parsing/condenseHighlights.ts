@@ -1,0 +1,41 @@
+import { findEntryAliases } from '../matching/findEntryAliases';
+import { hasPercentage } from '../matching/hasPercentage';
+import { LIST_HEADING, PROSE_WORD } from './labelPhrases';
+
+/** A shop's highlight line: "-Retinol: Smooths the look of lines." */
+const HIGHLIGHT_LINE = /^[-•] ?([^:\n]{2,160}):([^\n]+)$/gm;
+const HEADING = new RegExp(LIST_HEADING, 'i');
+const MIN_COMMA_COUNT = 3;
+
+function isHighlight(subject: string, description: string): boolean {
+  return (
+    !HEADING.test(`${subject}:`) && (description.endsWith('.') || PROSE_WORD.test(description))
+  );
+}
+
+function replaceHighlights(text: string, getReplacement: (subject: string) => string): string {
+  return text.replace(HIGHLIGHT_LINE, (line, subject: string, description: string) =>
+    isHighlight(subject, description) ? getReplacement(subject) : line,
+  );
+}
+
+/**
+ * Removes the highlight lines that shops print above a full list. They name ingredients that the
+ * product may not have, and shift the position of every entry. A line's subject stays when it adds
+ * a fact: a percentage, or an active that the list lacks.
+ */
+export function condenseHighlights(text: string): string {
+  if (!text.includes(':')) return text;
+  const listText = replaceHighlights(text, () => '');
+  const listParts = listText.split(',');
+  if (listText === text || listParts.length <= MIN_COMMA_COUNT) return text;
+
+  const listedKeys = new Set(listParts.flatMap(findEntryAliases).flatMap((alias) => alias.keys));
+  const addsActive = (subject: string): boolean =>
+    findEntryAliases(subject).some(
+      (alias) => alias.kind !== 'everyday' && alias.keys.some((key) => !listedKeys.has(key)),
+    );
+  return replaceHighlights(text, (subject) =>
+    hasPercentage(subject) || addsActive(subject) ? `${subject};` : '',
+  );
+}

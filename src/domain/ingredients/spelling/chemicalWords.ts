@@ -1,0 +1,76 @@
+/** Words of INCI names other than plant names and the forms generated in vocabulary.ts. */
+export const CHEMICAL_WORDS = `
+acid aqua water eau oil extract glycol glycerin glycerine glycerol alcohol denat sodium potassium
+calcium magnesium zinc copper iron aluminum aluminium ammonium barium manganese titanium tin silver
+gold platinum chromium bismuth boron disodium trisodium tetrasodium pentasodium dipotassium parfum
+fragrance aroma flavor perfume edta peg ppg pca mea dea tea bht bha hcl dmdm pvp mipa hdi ipdi smdi
+oxide oxides dioxide hydroxide chloride bromide fluoride iodide nitride nitrate nitrite sulfate
+sulphate sulfite sulfide bisulfite metabisulfite sulfonate sulfonic sulfone sulfuric thiosulfate
+phosphate phosphoric metaphosphate pyrophosphate carbonate bicarbonate silicate borosilicate borate
+oxychloride chlorohydrate hydrochloride hydrochloric hydrate silica silylate mica talc kaolin clay
+bentonite hectorite montmorillonite illite zeolite fluorphlogopite tourmaline charcoal ultramarines
+copolymer crosspolymer polymer carbomer acrylate acrylates acrylic acrylamide methacrylate styrene
+acryloyldimethyl acryloyldimethyltaurate polyacryloyldimethyl dimethacrylate polyacrylate taurate
+polyacrylamide polyisobutene polybutene polydecene polyethylene polyester polyurethane polyamide
+polysorbate polyquaternium quaternium polysilicone poloxamer polyglyceryl polyglycerin nylon vinyl
+polymethylsilsesquioxane silsesquioxane dimethicone dimethiconol methicone trimethicone simethicone
+amodimethicone cyclomethicone cyclopentasiloxane cyclohexasiloxane cyclotetrasiloxane siloxane
+trimethylsiloxysilicate triethoxycaprylylsilane polydimethylsiloxyethyl silanetriol silanol silane
+butylene propylene pentylene hexylene ethylene decylene dipropylene propanediol butanediol
+hexanediol octanediol decanediol pentanediol methylpropanediol isopentyldiol ethoxydiglycol
+ethylhexylglycerin hexylglycerin phenoxyethanol chlorphenesin hydroxyacetophenone caprylhydroxamic
+paraben methylparaben ethylparaben propylparaben butylparaben isobutylparaben hydantoin urea
+imidazolidinyl diazolidinyl methylisothiazolinone methylchloroisothiazolinone iodopropynyl
+butylcarbamate triclosan chlorhexidine benzalkonium cetrimonium behentrimonium steartrimonium
+myrtrimonium stearalkonium disteardimonium distearyldimonium hydroxypropyltrimonium dimonium
+biguanide dehydroacetate dehydroacetic cymen tropolone piroctone olamine climbazole pyrithione
+triethanolamine ethanolamine trolamine tromethamine aminomethyl propanol butanol ethylenediamine
+disuccinate diacetate edetate etidronate pentetate phytate phytic butylated hydroxytoluene
+hydroxyanisole pentaerythrityl dipentaerythrityl hydroxyhydrocinnamate neopentyl trimethylolpropane
+triglyceride triglycerides glyceride glycerides glyceryl glycereth gluceth sorbeth pareth alkyl
+alkane olefin paraffin paraffinum liquidum isoparaffin petrolatum mineral microcrystalline ozokerite
+microcristallina ceresin cera wax beeswax lanolin squalane squalene isododecane isohexadecane
+undecane tridecane dodecane eicosene hexadecene octyldodecanol hexyldecanol tribehenin triolein
+triethylhexanoin trihydroxystearin triheptanoin ester esters ether synthetic hydrogenated hydrolyzed
+hydrolysed acetylated oxidized modified purified deionized distilled soluble colloidal anhydrous
+hydrous micronized encapsulated organic natural essential vegetable nano complex blend bis tris
+sorbitan sorbitol mannitol xylitol maltitol erythritol inositol lactitol anhydroxylitol isosorbide
+xylitylglucoside glucose fructose sucrose lactose maltose mannose rhamnose trehalose xylose ribose
+erythrulose dextrin dextran maltodextrin cyclodextrin polydextrose amylopectin starch inulin pectin
+cellulose hydroxyethylcellulose methylcellulose hypromellose xanthan gum gellan guar agar algin
+alginate carrageenan pullulan glucan chitosan glycogen saccharide isomerate biosaccharide caramel
+oligosaccharide fructooligosaccharides polysaccharides exopolysaccharides glucoside methylglucose
+octenylsuccinate lecithin lysolecithin phospholipids glycolipids glycosphingolipids sphingolipids
+phosphatidylcholine phytosphingosine sphingosine cholesterol cholesteryl sterols phytosterols
+phytosteryl sitosterol unsaponifiables betaine sultaine hydroxysultaine cocamide cocamidopropyl
+lauramidopropyl cocoamphoacetate cocoamphodiacetate lauroamphoacetate isethionate sarcosinate
+sulfosuccinate sulfoacetate lactylate glycinate alaninate glutamate aspartate carboxylate amine
+alanine arginine asparagine aspartic cysteine cystine glutamic glutamine glycine histidine leucine
+isoleucine lysine methionine phenylalanine proline hydroxyproline serine threonine tryptophan valine
+tyrosine taurine ornithine citrulline carnitine carnosine creatine glutathione ergothioneine ectoin
+amino acids protein proteins collagen atelocollagen elastin keratin silk enzyme enzymes protease
+papain bromelain lipase subtilisin superoxide dismutase oxidase lactoperoxidase hyaluronidase
+adenosine adenine dinucleotide mononucleotide riboside dna rna allantoin bisabolol caffeine guanine
+panthenol pantothenate pantolactone pantothenic biotin niacin nicotinic nicotinate pyridoxine folic
+thiamine riboflavin cyanocobalamin tocophersolan ubiquinone idebenone coenzyme carotene lycopene
+astaxanthin resveratrol phloretin quercetin rutin hesperidin chalcone escin azulene guaiazulene
+epigallocatechin gallate polyphenols curcumin glabridin oryzanol chlorophyllin melanin melatonin
+madecassoside asiaticoside madecassic asiatic glycyrrhizate glycyrrhetinate glycyrrhetinic
+glucosamine glucuronate glucuronic galacturonic glucono polyglutamic polylactic thioglycolic fulvic
+glyoxylic maleic fumaric oxalic pyruvic shikimic ursolic oleanolic boswellic thioctic lipoic usnic
+traumatic caffeic gallic ellagic tannic erythorbic erythorbate ferulate azeloyl azelamide acetamide
+linolenic arachidonic ricinoleate sesquioleate sesquiisostearate olivate cocoate tallowate kernelate
+palmate maleate oxalate anisate anisic levulinate levulinic glycolate mandelate malonate cinnamate
+limonene linalool linalyl citral citronellol geraniol geranyl eugenol coumarin farnesol cinnamal
+cinnamyl hydroxycitronellal ionone isomethyl butylphenyl methylpropional menthol menthyl camphor
+menthoxypropanediol thymol vanillin vanillyl terpineol pinene carvone eucalyptol caryophyllene anise
+tetramethyl acetyloctahydronaphthalenes phenethyl phenol benzophenone benzimidazole benzotriazolyl
+phenylbenzimidazole methylene tetramethylbutylphenol ethylhexyloxyphenol methoxyphenyl triazine
+terephthalylidene dicamphor butamido naphthalate syringylidenemalonate methoxycrylene chromanol
+denatonium dihydroxyacetone hydroxypropyl hydroxyethyl tetrahydropyrantriol hydroxyethylpiperazine
+ethane butane propane nitrogen ferment filtrate lysate lactobacillus lactococcus lactis bifida
+bacillus saccharomyces galactomyces leuconostoc aspergillus alteromonas pseudoalteromonas thermus
+thermophillus vitreoscilla pichia yeast faex salt salts sal maris sea thermal spring mud silt snail
+secretion honey mel propolis royal jelly milk pearl red blue yellow green violet black white lake
+free like alternative without oleth
+carmine alpha beta gamma delta omega coco retinyl retinoyl ascorbyl tocopheryl`;
