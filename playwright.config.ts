@@ -1,11 +1,8 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from './scripts/findChromium';
+
 const PORT = 8203;
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
 /** Set this to use a running `npm run dev` in place of a new export. */
 const previewUrl = process.env.PREVIEW_URL;
 
@@ -23,7 +20,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     permissions: ['camera'],
     launchOptions: {
-      executablePath: chromiumPath,
+      executablePath: findChromium(),
       args: ['--use-fake-device-for-media-stream', '--disable-quic'],
     },
   },

@@ -26,6 +26,7 @@ export interface DevServices extends Services {
 
 const browserDevice: DeviceService = {
   ...phoneDevice,
+  getFirstWeekday: () => 1,
   keepScreenAwake: () => () => undefined,
   openSystemSettings: () => window.alert('On a phone this opens the system settings.'),
   playSuccessHaptic: () => undefined,

@@ -13,7 +13,7 @@ export function WrappingRow({
   style,
   ...viewProps
 }: WrappingRowProps): ReactElement {
-  return <View style={[styles.row, { gap }, style]} {...viewProps} />;
+  return <View style={[styles.row, { rowGap: gap, columnGap: gap }, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

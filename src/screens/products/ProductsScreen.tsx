@@ -14,7 +14,6 @@ import { searchProducts } from '@/domain/products/searchProducts';
 import { useProductStore, useServices } from '@/store/appContext';
 import { GUTTER, SPACING } from '@/theme/metrics';
 
-import { UnreadableRecordsNotice } from '../recovery/UnreadableRecordsNotice';
 import { useAddProduct } from '../useAddProduct';
 import { ProductCard } from './ProductCard';
 import { NO_FILTER, PRODUCT_FILTERS, sortShelf } from './productFilters';
@@ -38,7 +37,6 @@ export function ProductsScreen(): ReactElement {
         />
       }
     >
-      {isEmpty && <UnreadableRecordsNotice />}
       {isEmpty ? (
         <MessageState
           icon="flask-outline"

@@ -31,12 +31,14 @@ export function describeRoutine(review: RoutineReview, today: LocalDate): Banner
   const warningLevels = WARNING_LEVELS.filter((level) => countFindings(level) > 0);
   if (worstFinding && warningLevels.length > 0) {
     const { level } = worstFinding.rule;
+    const counts = warningLevels.map(
+      (warningLevel) => `${countFindings(warningLevel)} ${LEVEL_STYLES[warningLevel].label}`,
+    );
+    if (uncheckedProducts.length > 0) counts.push(`${uncheckedProducts.length} not checked`);
     return {
       tone: level,
       icon: LEVEL_STYLES[level].icon,
-      title: warningLevels
-        .map((warningLevel) => `${countFindings(warningLevel)} ${LEVEL_STYLES[warningLevel].label}`)
-        .join(' · '),
+      title: counts.join(' · '),
       message: `${formatActivePair(worstFinding.rule)} meet ${routineTime}`,
     };
   }

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { WrappingRow } from '@/components/base/WrappingRow';
 import { RADII, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
+import { useLargeText } from '@/theme/useLargeText';
 
 interface PickerFieldProps<Value extends string> {
   label: string;
@@ -28,6 +29,7 @@ export function PickerField<Value extends string>({
   renderImage,
 }: PickerFieldProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker(): void {
@@ -58,7 +60,11 @@ export function PickerField<Value extends string>({
               role="radio"
               aria-checked={option === value}
               onPress={() => chooseValue(option)}
-              style={[styles.option, option === value && styles.selectedOption]}
+              style={[
+                styles.option,
+                isLargeText && styles.wideOption,
+                option === value && styles.selectedOption,
+              ]}
             >
               {renderImage?.(option)}
               <AppText
@@ -94,7 +100,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minWidth: '48%',
+    flexGrow: 1,
+    flexBasis: '46%',
     minHeight: 56,
     paddingHorizontal: 10,
     borderWidth: 2,
@@ -102,5 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.input,
     backgroundColor: colors.background,
   },
+  wideOption: { flexBasis: '100%' },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.surfaceMuted },
 }));

@@ -98,7 +98,7 @@ export function ScheduleSection({
           <Divider />
           <ListRow
             title="Lock schedule"
-            subtitle="For prescriptions. “Fix my week” plans around it."
+            subtitle="Keep a prescription’s days as they are"
             trailing={
               <Toggle
                 label="Lock schedule"
