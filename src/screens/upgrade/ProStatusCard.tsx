@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
@@ -10,6 +10,9 @@ import { useEntitlementStore, useProductStore, useUpgradeStore } from '@/store/a
 import { DIAGONAL_GRADIENT, RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 import { useLargeText } from '@/theme/useLargeText';
+
+/** On a narrower window the icon would wrap the plan's name. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 function describeFreePlan(productCount: number, isPurchasePending: boolean): string {
   if (isPurchasePending) return 'Pro payment pending';
@@ -21,6 +24,7 @@ function describeFreePlan(productCount: number, isPurchasePending: boolean): str
 export function ProStatusCard(): ReactElement {
   const { gradients } = useTheme();
   const isLargeText = useLargeText();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const isPro = useEntitlementStore((state) => state.entitlement.isPro);
   const isPurchasePending = useEntitlementStore((state) => state.isPurchasePending);
   const productCount = useProductStore((state) => state.products.length);
@@ -32,7 +36,7 @@ export function ProStatusCard(): ReactElement {
       style={[styles.card, !isLargeText && styles.row]}
     >
       <View style={[styles.row, styles.status]}>
-        <Icon name="sparkles" size={28} color="onFill" />
+        {hasIcon && <Icon name="sparkles" size={28} color="onFill" />}
         <View accessible style={styles.text}>
           <AppText variant="heading" color="onFill">
             {isPro ? 'Dewlayer Pro' : 'Dewlayer Free'}
