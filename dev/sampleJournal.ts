@@ -12,7 +12,7 @@ interface SampleJournalOptions {
   noteLength?: number;
 }
 
-const SEED = 11;
+const SEED = 22;
 const DAYS_PER_YEAR = 365;
 const GAP_INTERVAL_DAYS = 11;
 const IMPROVEMENT_DAY_COUNT = 30;
@@ -55,7 +55,7 @@ function sampleUsedProducts(products: Product[], date: LocalDate, random: Random
 function getProductEffect(usedProducts: Product[]): number {
   const actives = new Set(usedProducts.flatMap((product) => product.actives));
   return (
-    (actives.has('ceramide') ? 0.7 : 0) +
+    (actives.has('ceramide') ? 0.9 : 0) +
     (actives.has('niacinamide') ? 0.4 : 0) -
     (actives.has('aha') ? 0.8 : 0)
   );
@@ -88,7 +88,7 @@ export function createSampleJournal(options: SampleJournalOptions): JournalEntry
     const date = addLocalDays(lastDate, -daysAgo);
     const usedProducts = sampleUsedProducts(products, date, random);
     const improvement = Math.max(0, 1 - daysAgo / IMPROVEMENT_DAY_COUNT);
-    const score = 2.6 + improvement + getProductEffect(usedProducts) + 0.55 * sampleNormal(random);
+    const score = 2.5 + improvement + getProductEffect(usedProducts) + 0.55 * sampleNormal(random);
     const rating = Math.min(5, Math.max(1, Math.round(score))) as Rating;
     const note = sampleNote(rating, random, noteLength);
     entries.push({

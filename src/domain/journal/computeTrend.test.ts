@@ -1,5 +1,5 @@
 import { createDailyEntries, createJournalEntry } from '../../../test/createJournalEntry';
-import { computeTrend } from './computeTrend';
+import { computeTrend, listChartPoints } from './computeTrend';
 
 const TODAY = '2027-01-30';
 
@@ -69,5 +69,17 @@ describe('computeTrend', () => {
     ];
 
     expect(computeTrend(entries, TODAY).change).toBeNull();
+  });
+});
+
+describe('listChartPoints', () => {
+  it.each([
+    ['at the first entry of a new journal', '2027-01-15', '2027-01-15'],
+    ['a week back when the first entry is more recent', TODAY, '2027-01-24'],
+    ['30 days back without recent entries', '2026-06-01', '2027-01-01'],
+  ])('starts %s', (_description, entryDate, expectedDate) => {
+    const trend = computeTrend([createJournalEntry(entryDate)], TODAY);
+
+    expect(listChartPoints(trend)[0]?.date).toBe(expectedDate);
   });
 });

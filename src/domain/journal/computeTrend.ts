@@ -27,8 +27,12 @@ export interface Trend {
   change: TrendChange | null;
 }
 
+function findOldestAverageIndex(points: TrendPoint[]): number {
+  return points.findIndex((point) => point.average !== null);
+}
+
 function findChange(points: TrendPoint[], currentAverage: number | null): TrendChange | null {
-  const oldestIndex = points.findIndex((point) => point.average !== null);
+  const oldestIndex = findOldestAverageIndex(points);
   const oldestAverage = points[oldestIndex]?.average ?? null;
   const daysAgo = points.length - 1 - oldestIndex;
   if (currentAverage === null || oldestAverage === null || daysAgo < AVERAGE_DAY_COUNT) return null;
@@ -60,4 +64,10 @@ export function computeTrend(entries: readonly JournalEntry[], today: LocalDate)
     currentAverage,
     change: findChange(points, currentAverage),
   };
+}
+
+/** Omits leading points without an average, keeping at least a week, to fit a new journal. */
+export function listChartPoints({ points }: Trend): TrendPoint[] {
+  const oldestIndex = Math.max(0, findOldestAverageIndex(points));
+  return points.slice(Math.min(oldestIndex, points.length - AVERAGE_DAY_COUNT));
 }

@@ -1,0 +1,56 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { StackParams } from '@/app/routes';
+import { type LocalDate, toLocalDate } from '@/domain/calendar/localDate';
+import { areDraftsEqual, createEntryDraft, type EntryDraft } from '@/domain/journal/entryDraft';
+import { findEntry } from '@/domain/journal/journalCalendar';
+import type { JournalEntry } from '@/domain/journal/journalEntry';
+import { useJournalStore, useProductStore } from '@/store/appContext';
+
+import { toggleItem } from './toggleItem';
+
+interface EntryDraftState {
+  date: LocalDate;
+  savedEntry: JournalEntry | undefined;
+  /** The draft of `date` before any edit. */
+  initialDraft: EntryDraft;
+  draft: EntryDraft;
+  hasUnsavedChanges: boolean;
+  setDate: (date: LocalDate) => void;
+  editDraft: (changes: Partial<EntryDraft>) => void;
+  toggleProduct: (productId: string) => void;
+}
+
+/** Edited fields survive a change of date. The other fields follow the new date. */
+export function useEntryDraft(params: StackParams['JournalEntry']): EntryDraftState {
+  const [date, setDate] = useState(() => params.date ?? toLocalDate(new Date()));
+  const [edits, setEdits] = useState<Partial<EntryDraft>>({});
+  const products = useProductStore((state) => state.products);
+  const savedEntry = useJournalStore((state) => findEntry(state.entriesByMonth, date));
+
+  const initialDraft = useMemo(() => {
+    const skippedProductIds = date === params.date ? (params.skippedProductIds ?? []) : [];
+    return createEntryDraft({ date, savedEntry, products, skippedProductIds });
+  }, [date, params, products, savedEntry]);
+  const draft = { ...initialDraft, ...edits };
+
+  const toggleProduct = useCallback(
+    (productId: string) =>
+      setEdits((currentEdits) => ({
+        ...currentEdits,
+        productIds: toggleItem(currentEdits.productIds ?? initialDraft.productIds, productId),
+      })),
+    [initialDraft],
+  );
+
+  return {
+    date,
+    savedEntry,
+    initialDraft,
+    draft,
+    hasUnsavedChanges: !areDraftsEqual(draft, initialDraft),
+    setDate,
+    editDraft: (changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes })),
+    toggleProduct,
+  };
+}

@@ -1,0 +1,256 @@
+import { screen } from '@testing-library/react-native';
+
+import { createJournalEntry } from '../createJournalEntry';
+import { createProductRecord } from '../createProduct';
+import { openJournal, queryButton, saveRating } from '../journalActions';
+import { advanceTime, openTab, press, relaunchApp, typeText } from '../renderApp';
+
+const TODAY = '2027-01-11';
+
+const products = [
+  createProductRecord({ name: 'Morning serum', usage: 'am' }),
+  createProductRecord({ name: 'Night cream', usage: 'pm' }),
+  createProductRecord({ name: 'Sunday mask', weekdays: [0] }),
+];
+
+function getCheckbox(name: string | RegExp) {
+  return screen.getByRole('checkbox', { name });
+}
+
+async function chooseDate(name: RegExp) {
+  await press(/change date$/);
+  await press(name, 'radio');
+}
+
+describe('a new entry', () => {
+  it('takes a rating and Save', async () => {
+    await openJournal({ products });
+    await press('Log today');
+
+    await saveRating('Good');
+
+    expect(queryButton('Today, Good, 2 products')).toBeOnTheScreen();
+  });
+
+  it('keeps its concerns, note and products after a relaunch', async () => {
+    const services = await openJournal({ products });
+    await press('Log today');
+    await press('Dryness', 'checkbox');
+    await typeText('Note (optional)', 'Tight cheeks');
+    await press('Night cream', 'checkbox');
+    await saveRating('Poor');
+
+    await relaunchApp(services);
+    await openTab('Journal');
+
+    expect(queryButton('Today, Poor, Dryness, 1 product, Tight cheeks')).toBeOnTheScreen();
+  });
+
+  it("pre-fills the products of the day's routines", async () => {
+    await openJournal({ products });
+
+    await press('Log today');
+
+    expect(getCheckbox('Morning serum')).toBeChecked();
+    expect(getCheckbox('Night cream')).toBeChecked();
+    expect(getCheckbox('Sunday mask')).not.toBeChecked();
+  });
+
+  it('lists the rest of many unscheduled products on request', async () => {
+    const pausedProducts = [1, 2, 3, 4, 5, 6, 7].map((number) =>
+      createProductRecord({ name: `Paused ${number}`, isPaused: true }),
+    );
+    await openJournal({ products: pausedProducts });
+    await press('Log today');
+
+    await press('Show 2 more products');
+
+    expect(screen.getAllByRole('checkbox', { name: /^Paused/ })).toHaveLength(7);
+  });
+
+  it('asks for a rating', async () => {
+    await openJournal();
+    await press('Log today');
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Pick a face/);
+  });
+
+  it("counts the note's characters", async () => {
+    await openJournal();
+    await press('Log today');
+
+    await typeText('Note (optional)', 'Calm');
+
+    expect(screen.getByText('4 / 500')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards it', async () => {
+    await openJournal();
+    await press('Log today');
+    await typeText('Note (optional)', 'Calm');
+
+    await press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('stays on screen when the save fails', async () => {
+    const services = await openJournal();
+    await press('Log today');
+    await typeText('Note (optional)', 'Calm');
+    services.storage.shouldFailWrites = true;
+
+    await saveRating('Good');
+
+    expect(screen.getByText("Couldn't save. Try again")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Calm')).toBeOnTheScreen();
+  });
+
+  it('is saved by a retry after a failed save', async () => {
+    const services = await openJournal();
+    await press('Log today');
+    services.storage.shouldFailWrites = true;
+    await saveRating('Good');
+    services.storage.shouldFailWrites = false;
+
+    await press('Save');
+
+    expect(queryButton('Today, Good')).toBeOnTheScreen();
+  });
+
+  it('survives a refund, and Save then offers Pro', async () => {
+    const services = await openJournal();
+    await press('Log today');
+    await typeText('Note (optional)', 'Calm');
+    services.billing.refundPurchase();
+    await advanceTime(0);
+
+    await saveRating('Good');
+
+    expect(screen.getByRole('heading', { name: 'Dewlayer Pro' })).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Calm')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved entry', () => {
+  const journalEntries = [createJournalEntry(TODAY, { rating: 2, note: 'Stung' })];
+
+  it('check 9: saving another entry for today asks to overwrite', async () => {
+    await openJournal({ journalEntries });
+    await press('Edit today');
+
+    await saveRating('Great');
+
+    expect(screen.getByRole('heading', { name: 'Overwrite this day’s entry?' })).toBeOnTheScreen();
+  });
+
+  it('is replaced after the confirmation', async () => {
+    await openJournal({ journalEntries });
+    await press('Edit today');
+    await saveRating('Great');
+
+    await press('Overwrite');
+
+    expect(screen.getByRole('button', { name: /^Today, / })).toHaveAccessibleName(/Great/);
+  });
+
+  it('is unchanged after a cancelled overwrite', async () => {
+    const services = await openJournal({ journalEntries });
+    await press('Edit today');
+    await saveRating('Great');
+
+    await press('Cancel');
+    await relaunchApp(services);
+    await openTab('Journal');
+
+    expect(queryButton('Today, Poor, Stung')).toBeOnTheScreen();
+  });
+
+  it('pre-fills the form', async () => {
+    await openJournal({ journalEntries });
+
+    await press(/^Today, /);
+
+    expect(screen.getByRole('radio', { name: 'Poor' })).toBeChecked();
+    expect(screen.getByDisplayValue('Stung')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await openJournal({ journalEntries });
+    await press('Edit today');
+
+    await press('Delete entry');
+    await press('Delete');
+
+    expect(screen.getByText('Start your skin journal')).toBeOnTheScreen();
+  });
+
+  it('stays on screen when the delete fails', async () => {
+    const services = await openJournal({ journalEntries });
+    await press('Edit today');
+    services.storage.shouldFailWrites = true;
+
+    await press('Delete entry');
+    await press('Delete');
+
+    expect(screen.getByText("Couldn't delete. Try again")).toBeOnTheScreen();
+  });
+
+  it('names a deleted product', async () => {
+    await openJournal({
+      deletedProducts: [{ id: 'old', name: 'Old toner', category: 'toner' }],
+      journalEntries: [createJournalEntry(TODAY, { productIds: ['old'] })],
+    });
+
+    await press('Edit today');
+
+    expect(getCheckbox(/Old toner \(deleted\)/)).toBeChecked();
+  });
+});
+
+describe('the calendar', () => {
+  beforeEach(async () => {
+    await openJournal({ products, journalEntries: [createJournalEntry('2027-01-05')] });
+    await press('Log today');
+  });
+
+  it('marks logged days', async () => {
+    await press(/change date$/);
+
+    expect(screen.getByRole('radio', { name: /logged as/ })).toHaveAccessibleName(
+      'Tuesday 5 January 2027, logged as Okay',
+    );
+  });
+
+  it('disables future days and months', async () => {
+    await press(/change date$/);
+
+    expect(screen.getByRole('radio', { name: 'Tuesday 12 January 2027' })).toBeDisabled();
+    expect(queryButton('Next month')).toBeDisabled();
+  });
+
+  it("pre-fills the chosen date's routines", async () => {
+    await chooseDate(/^Sunday 10 January/);
+
+    expect(getCheckbox('Sunday mask')).toBeChecked();
+  });
+
+  it('keeps a typed note when the date changes', async () => {
+    await typeText('Note (optional)', 'Calm');
+
+    await chooseDate(/^Sunday 10 January/);
+    await saveRating('Good');
+
+    expect(queryButton('Yesterday, Good, 3 products, Calm')).toBeOnTheScreen();
+  });
+
+  it('asks to overwrite when the chosen date has an entry', async () => {
+    await chooseDate(/^Tuesday 5 January/);
+
+    await press('Save');
+
+    expect(screen.getByText(/already logged Tuesday 5 January 2027/)).toBeOnTheScreen();
+  });
+});
