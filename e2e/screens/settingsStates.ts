@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openApp, openTab, pressButton } from '../app';
+import type { ScreenState } from './ScreenState';
+
+async function openSettings(page: Page, controls: string[] = []) {
+  await openApp(page, { controls });
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+}
+
+export const settingsStates: ScreenState[] = [
+  { name: 'settings-free', open: (page) => openSettings(page) },
+  {
+    name: 'settings-notifications-denied',
+    open: (page) => openSettings(page, ['Deny the notification permission', 'Switch Pro on']),
+  },
+  {
+    name: 'settings-about',
+    open: async (page) => {
+      await openSettings(page);
+      await page.getByText('Version').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-reminder',
+    open: async (page) => {
+      await openSettings(page);
+      await pressButton(page, /Morning reminder/);
+      await pressButton(page, 'Save reminder');
+      await pressButton(page, /Morning reminder/);
+      await expect(page.getByRole('button', { name: 'Turn off' })).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-wait-times',
+    open: async (page) => {
+      await openSettings(page);
+      await pressButton(page, 'Wait times');
+      await pressButton(page, 'Longer wait for Serum');
+      await expect(page.getByText('Default 60 s')).toBeVisible();
+    },
+  },
+];
