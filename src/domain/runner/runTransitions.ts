@@ -44,14 +44,14 @@ export function endWait(run: Run): Run {
   return run.status === 'waiting' ? advanceStep(run) : run;
 }
 
-/** Returns the first time, in epoch milliseconds, at which `run` is older than 3 hours. */
-export function getExpiryTime(run: Run): number {
-  return Date.parse(run.startedAt) + MAX_RUN_AGE_MS + 1;
+/** Returns the first timestamp at which `run` is older than 3 hours. */
+export function getExpiresAt(run: Run): string {
+  return new Date(Date.parse(run.startedAt) + MAX_RUN_AGE_MS + 1).toISOString();
 }
 
 /** Ends a wait whose `endsAt` has passed. Returns null for a run older than 3 hours. */
 export function applyElapsedTime(run: Run, now: Date): Run | null {
-  if (now.getTime() >= getExpiryTime(run)) return null;
+  if (now.getTime() >= Date.parse(getExpiresAt(run))) return null;
   const isWaitOver = run.status === 'waiting' && now.getTime() >= Date.parse(run.endsAt);
   return isWaitOver ? endWait(run) : run;
 }

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
+import type { ProductSummary } from '@/domain/products/product';
+import { RADII, SPACING } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
+
+interface StepCardProps {
+  product: ProductSummary;
+  caption: string;
+  trailing?: ReactNode;
+}
+
+export function StepCard({ product, caption, trailing }: StepCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.card}>
+      <ProductThumbnail product={product} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="textOnSky">
+          {caption}
+        </AppText>
+        <AppText variant="heading">{product.name}</AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 14,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surfaceTranslucent,
+  },
+  text: { flex: 1 },
+}));
