@@ -6,6 +6,8 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/theme/textStyles';
 import { createThemedStyles } from '@/theme/theme';
 
+const MASK_WIDTH = 160;
+
 /** The top-left bracket is rotated into each corner. */
 const CORNER_STYLES = [
   { top: 0, left: 0 },
@@ -18,12 +20,16 @@ export function FrameGuide({ instruction }: { instruction: string }): ReactEleme
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.guide]}>
-      <View style={styles.instruction}>
-        <AppText variant="label" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {instruction}
-        </AppText>
-      </View>
+      <AppText
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.instruction}
+      >
+        {instruction}
+      </AppText>
       <View style={styles.frame}>
+        <View style={styles.mask} />
         {CORNER_STYLES.map((cornerStyle, index) => (
           <View key={index} style={[styles.corner, cornerStyle]} />
         ))}
@@ -34,23 +40,24 @@ export function FrameGuide({ instruction }: { instruction: string }): ReactEleme
 
 const useStyles = createThemedStyles(({ colors }) => ({
   guide: { gap: SPACING.md, padding: SPACING.lg },
-  instruction: {
-    alignSelf: 'center',
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.row,
-    backgroundColor: colors.scrim,
+  instruction: { zIndex: 1 },
+  frame: { flex: 1 },
+  // A border around the frame dims the rest of the image. The viewfinder clips its outer edge.
+  mask: {
+    position: 'absolute',
+    inset: -MASK_WIDTH,
+    borderWidth: MASK_WIDTH,
+    borderRadius: MASK_WIDTH + RADII.row,
+    borderColor: colors.scrim,
   },
-  // The outline keeps the frame visible on a white label.
-  frame: { flex: 1, borderWidth: 1, borderColor: colors.scrim, borderRadius: RADII.row },
   corner: {
     position: 'absolute',
     width: 40,
     height: 40,
-    margin: -2,
+    margin: -4,
     borderTopWidth: 4,
     borderLeftWidth: 4,
-    borderTopLeftRadius: RADII.row,
+    borderTopLeftRadius: RADII.row + 4,
     borderColor: colors.accent,
   },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
 import { Screen } from '@/components/base/Screen';
 import { useAnnouncement } from '@/components/base/useAnnouncement';
 import { LoadingState } from '@/components/state/LoadingState';
@@ -80,7 +81,9 @@ export function LabelCamera({
         )}
         {progressLabel ? (
           <View style={[StyleSheet.absoluteFill, styles.progress]}>
-            <LoadingState label={progressLabel} />
+            <Card>
+              <LoadingState label={progressLabel} />
+            </Card>
           </View>
         ) : (
           <FrameGuide instruction={instruction} />
@@ -98,6 +101,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  progress: { backgroundColor: colors.scrim },
+  progress: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   hint: { paddingVertical: SPACING.xs },
 }));

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
+import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { MessageState } from '@/components/state/MessageState';
 import type { CameraPermission } from '@/services/camera/CameraService';
@@ -41,6 +43,13 @@ export function PermissionMessage({
       title="Camera access is off"
       message={`Dewlayer needs the camera to read a label. Switch it on in your phone’s settings. ${PRIVACY_NOTE}`}
     >
+      {Platform.OS === 'ios' && (
+        <Banner
+          tone="accent"
+          icon="information-circle"
+          message="Your iPhone restarts Dewlayer when this setting changes, so save your product first."
+        />
+      )}
       {canRequest && <Button label="Ask me again" onPress={onRequest} />}
       <Button
         variant={canRequest ? 'secondary' : 'primary'}

@@ -37,7 +37,10 @@ export function ReviewRow({ item, onChange, onEdit }: ReviewRowProps): ReactElem
           </AppText>
         </Touchable>
         {item.isCorrected && (
-          <Touchable onPress={() => onChange(renameItem(item, item.rawText))}>
+          <Touchable
+            onPress={() => onChange(renameItem(item, item.rawText))}
+            style={styles.correction}
+          >
             <AppText variant="caption" color="textSecondary">
               Read as “{item.rawText}” ·{' '}
               <AppText variant="label" color="accent">
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
   name: { justifyContent: 'center', minHeight: 54, paddingVertical: SPACING.sm },
   // The name and its correction are two touch targets whose texts meet in the middle of the row.
   correctedName: { justifyContent: 'flex-end', paddingTop: SPACING.sm },
+  correction: { paddingBottom: SPACING.sm },
   strikethrough: { textDecorationLine: 'line-through' },
   stackedTag: { alignItems: 'flex-start', paddingBottom: SPACING.md },
 });

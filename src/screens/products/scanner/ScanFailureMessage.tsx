@@ -20,7 +20,7 @@ const FAILURE_MESSAGES: Record<ScanFailure, { icon: IconName; title: string; mes
   },
   noIngredients: {
     icon: 'sunny-outline',
-    title: 'No ingredients found. Try better light',
+    title: 'No ingredients found.\nTry better light',
     message: 'Switch on the torch, or tilt the label away from glare, and hold the phone still.',
   },
   tooMuchText: {
