@@ -1,9 +1,10 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 
-/** Wraps the real storage with switches that make reads or writes fail. */
+/** Wraps the real storage with switches that make it slow or make reads or writes fail. */
 export class DevStorage implements KeyValueStorage {
   shouldFailReads = false;
   shouldFailWrites = false;
+  readDelayMs = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -25,8 +26,10 @@ export class DevStorage implements KeyValueStorage {
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }
 
-  private runRead<Result>(read: () => Promise<Result>): Promise<Result> {
-    return this.shouldFailReads ? Promise.reject(new Error('shouldFailReads is on.')) : read();
+  private async runRead<Result>(read: () => Promise<Result>): Promise<Result> {
+    if (this.readDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.readDelayMs));
+    if (this.shouldFailReads) throw new Error('shouldFailReads is on.');
+    return read();
   }
 
   private runWrite(write: () => Promise<void>): Promise<void> {

@@ -11,7 +11,7 @@ import { FakeStorage } from './FakeStorage';
 
 export interface LaunchedStores extends Stores {
   backupFiles: FakeBackupFiles;
-  notifications: FakeNotifications;
+  notificationService: FakeNotifications;
 }
 
 /** Creates the real stores on `storage` and loads them, as a launch of the app does. */
@@ -20,7 +20,7 @@ export async function launchStores(storage: KeyValueStorage): Promise<LaunchedSt
   const notifications = new FakeNotifications();
   const stores = createStores({ storage, backupFiles, notifications, billing: new FakeBilling() });
   await stores.data.getState().loadData();
-  return { ...stores, backupFiles, notifications };
+  return { ...stores, backupFiles, notificationService: notifications };
 }
 
 /** Returns a storage that holds `userData` in generation 2. */

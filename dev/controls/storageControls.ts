@@ -3,6 +3,8 @@ import { ROOT_KEY } from '@/storage/storageKeys';
 
 import type { DevControlGroup } from './DevControl';
 
+const SLOW_READ_DELAY_MS = 3000;
+
 export const storageControls: DevControlGroup = {
   title: 'Storage and recovery',
   controls: [
@@ -20,6 +22,12 @@ export const storageControls: DevControlGroup = {
       },
     },
     {
+      label: 'Make reads slow',
+      run: ({ services }) => {
+        services.storage.readDelayMs = SLOW_READ_DELAY_MS;
+      },
+    },
+    {
       label: 'Make the Settings tab crash',
       run: ({ services, restartApp }) => {
         const getAppVersion = (): never => {
@@ -34,6 +42,7 @@ export const storageControls: DevControlGroup = {
       run: ({ services }) => {
         services.storage.shouldFailReads = false;
         services.storage.shouldFailWrites = false;
+        services.storage.readDelayMs = 0;
         services.device = { ...services.device, getAppVersion: phoneDevice.getAppVersion };
       },
     },

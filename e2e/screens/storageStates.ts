@@ -47,6 +47,23 @@ export const storageStates: ScreenState[] = [
     },
   },
   {
+    name: 'storage-progress-backup',
+    open: async (page) => {
+      await openSettings(page, ['Load sample data', 'Make reads slow']);
+      await pressButton(page, /^Save a backup/);
+      await waitForText(page, 'Preparing…');
+    },
+  },
+  {
+    name: 'storage-progress-restore',
+    open: async (page) => {
+      await openSettings(page, ['Make reads slow']);
+      await chooseBackupFile(page, BACKUP_TEXT);
+      await pressButton(page, 'Replace my data');
+      await waitForText(page, 'Restoring your backup');
+    },
+  },
+  {
     name: 'storage-last-backup',
     open: async (page) => {
       await openSettings(page);

@@ -191,7 +191,7 @@ describe('deleteAllData', () => {
   });
 
   test('cancels every notification', async () => {
-    const cancelAll = jest.spyOn(app.notifications, 'cancelAll');
+    const cancelAll = jest.spyOn(app.notificationService, 'cancelAll');
 
     await app.data.getState().deleteAllData();
 

@@ -24,7 +24,7 @@ export type BackupRefusal =
   | 'duplicateDate'
   | 'duplicateId';
 
-export interface RefusedBackup {
+interface RefusedBackup {
   status: 'refused';
   reason: BackupRefusal;
   /** The path of the invalid field, or the repeated date or id. */

@@ -45,7 +45,7 @@ export function UnreadableRecordsNotice(): ReactElement | null {
         tone="caution"
         icon="warning"
         title={title}
-        message="Everything else is here. See what you can do"
+        message="Everything else is still here"
         onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
