@@ -30,10 +30,10 @@ test('a reminder keeps its time after a reload', async ({ page }) => {
   await pressButton(page, /Evening reminder/);
   await page.getByRole('textbox', { name: 'Time' }).fill('22:15');
   await pressButton(page, 'Save reminder');
-  await expect(page.getByRole('button', { name: /Evening reminder/ })).toContainText('10:15');
+  await expect(page.getByRole('button', { name: /Evening reminder/ })).toContainText('22:15');
 
   await page.reload();
   await openTab(page, 'Settings');
 
-  await expect(page.getByRole('button', { name: /Evening reminder/ })).toContainText('10:15');
+  await expect(page.getByRole('button', { name: /Evening reminder/ })).toContainText('22:15');
 });
