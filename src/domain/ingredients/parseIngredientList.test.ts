@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseIngredientList } from './parseIngredientList';
 
@@ -31,6 +31,7 @@ describe('separators', () => {
     'Retinol 0,3%',
     'Retinol: 0.3%',
     '2% BHA',
+    'Aqua / Water / Eau',
     'vit. c',
     "St. John's Wort Extract",
     'Crème de Rosé',
@@ -43,6 +44,15 @@ describe('separators', () => {
       'Aqua',
       'Alcohol Denat.',
       'Retinol',
+    ]);
+  });
+
+  test('splits at slashes when a list has no other separator', () => {
+    expect(parseIngredientList('Aqua / Urea / Mica / Talc')).toEqual([
+      'Aqua',
+      'Urea',
+      'Mica',
+      'Talc',
     ]);
   });
 
@@ -99,6 +109,7 @@ describe('sections', () => {
     'Aqua, Retinol. Free from parabens, sulfur',
     'Aqua, Retinol. Made in Portugal by Sample, Lda',
     'Aqua, Retinol. *From organic farming',
+    'Aqua, Retinol. Not to be used with AHA, BHA or sulfur.',
     'Directions: apply at night, after AHA.\nAqua, Retinol',
   ])('reads only the list in %j', (text) => {
     expect(parseIngredientList(text)).toEqual(['Aqua', 'Retinol']);

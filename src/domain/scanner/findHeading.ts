@@ -6,6 +6,7 @@ const HEADING = new RegExp(`(?:${LIST_HEADING})[:;.]?`, 'i');
 /** Up to three words before a colon or a semicolon, which OCR often reads for a colon. */
 const TEXT_BEFORE_COLON = /^([^:;,]{3,32})[:;]/;
 const LEADING_WORDS = /^(\S{5,9} )?(\S{8,13})(?: |$)/;
+const LAST_WORD_OF_SENTENCE = /^(?:[^A-Z:]* )?ingredients[.,]/;
 const MAX_ERROR_SHARE = 0.3;
 
 function isSimilar(word: string, expectedWord: string): boolean {
@@ -31,6 +32,7 @@ function findMisreadHeadingLength(line: string): number | undefined {
 
 /** Returns the start and end of the list heading in `line`, also when OCR misread it. */
 export function findHeading(line: string): { startIndex: number; endIndex: number } | undefined {
+  if (LAST_WORD_OF_SENTENCE.test(line)) return undefined;
   const misreadLength = findMisreadHeadingLength(line);
   if (misreadLength !== undefined) return { startIndex: 0, endIndex: misreadLength };
   const match = HEADING.exec(line);

@@ -1,6 +1,6 @@
 import { hasPercentage } from '../ingredients/matching/hasPercentage';
 import { splitWords } from '../ingredients/matching/splitWords';
-import { LIST_END, PROSE_WORD } from '../ingredients/parsing/labelPhrases';
+import { countProseWords, LIST_END, PROSE_WORD } from '../ingredients/parsing/labelPhrases';
 import { ACTIVE_WORDS, isKnownWord } from '../ingredients/spelling/vocabulary';
 import { findHeading } from './findHeading';
 
@@ -40,7 +40,7 @@ function isListStart(line: string, isInsideSentence: boolean): boolean {
 function isPastListEnd(line: string, previousLine = ''): boolean {
   const lineStart = line.slice(0, MAX_JUDGED_LENGTH);
   // A fragment of a hyphenated name can look like a word of a sentence.
-  const proseWordCount = lineStart.replace(/^[a-z]\S*|\S+-$/g, '').split(PROSE_WORD).length - 1;
+  const proseWordCount = countProseWords(lineStart.replace(/^[a-z]\S*|\S+-$/g, ''));
   if (proseWordCount > 1) return true;
   const knownShare = getKnownShare(lineStart);
   if (knownShare >= MIN_KNOWN_SHARE) return false;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LabelTooLongError, parseLabelLines } from './parseLabelLines';
 
@@ -130,6 +130,7 @@ describe('correction', () => {
     'Capsicum Annuum Extract',
     'Panthenyl Ethyl Ether',
     'Oleth-10',
+    'Clover Extract',
   ])('leaves the real name %j unchanged', (name) => {
     expect(parseNames(`Ingredients: ${name}`)).toEqual([name]);
   });

@@ -9,7 +9,8 @@ const MAX_WORD_LENGTH = 45;
 const MISREAD_SLASH = /^[iljy1]/;
 /** Latin, plural and chemical endings. Real words differ in them: "annuus" and "annuum". */
 const WORD_ENDING = /(?:us|um|is|ae?|es?|s|ed|en|yl|ol|al|ic|ine?|[aio][dnt]es?)$/;
-const MIN_LENGTH_FOR_TWO_EDITS = 11;
+const MIN_LENGTH_FOR_ANY_EDIT = 9;
+const MIN_LENGTH_FOR_TWO_EDITS = 12;
 
 /** Maps the characters that OCR confuses to one of them, so that misreadings compare equal. */
 function foldGlyphs(word: string): string {
@@ -17,6 +18,7 @@ function foldGlyphs(word: string): string {
     .replace(/rn/g, 'm')
     .replace(/[i1!|tjf]/g, 'l')
     .replace(/[0d]/g, 'o')
+    .replace(/[eg]/g, 'c')
     .replace(/5/g, 's');
 }
 
@@ -46,9 +48,11 @@ function isInflection(word: string, knownWord: string): boolean {
  * An active's name gets more tolerance, because a missed active is a missed warning.
  */
 function findNearWord(word: string, nextWord?: string): string | undefined {
-  const nearWord = correctWord(word, nextWord);
+  const nearWord = correctWord(word.replace(/!/g, 'l'), nextWord);
   if (nearWord === undefined || isInflection(word, nearWord)) return undefined;
   if (ACTIVE_WORDS.has(nearWord)) return nearWord;
+  // Short real words are often one letter apart ("clover", "clove"), so only a lost letter counts.
+  if (word.length < MIN_LENGTH_FOR_ANY_EDIT && word.length >= nearWord.length) return undefined;
   const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   return distance(foldGlyphs(word), foldGlyphs(nearWord)) <= maxDistance ? nearWord : undefined;
 }

@@ -19,20 +19,6 @@ for (const alias of [...ALIASES].sort((a, b) => b.words.length - a.words.length)
   aliasesByFirstWord.set(firstWord, [...(aliasesByFirstWord.get(firstWord) ?? []), alias]);
 }
 
-function getLongestWord({ words }: Alias): string {
-  return words.reduce((longest, word) => (word.length > longest.length ? word : longest));
-}
-
-/** Text with accents or other non-ASCII characters always passes, since it is not normalized yet. */
-const ALIAS_HINT = new RegExp(
-  `[^ -~]|(?<![a-z])(?:${[...new Set(ALIASES.map(getLongestWord))].sort().join('|')})`,
-);
-
-/** Rules out most entries with one search, before the cost of splitting them into words. */
-export function mayContainAlias(text: string): boolean {
-  return ALIAS_HINT.test(text.toLowerCase());
-}
-
 /** Returns the longest alias whose words start at `words[startIndex]`. */
 export function findAliasAt(words: string[], startIndex: number): Alias | undefined {
   return aliasesByFirstWord

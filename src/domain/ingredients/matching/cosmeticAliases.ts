@@ -30,7 +30,7 @@ export const COSMETIC_ALIASES: AliasGroup[] = [
   defineChemical(
     'retinoid',
     `retinyl palmitate, retinyl acetate, retinyl linoleate, retinol palmitate, retinol acetate,
-    vitamin a palmitate, vitamin a acetate, palmitate de rétinyle`,
+    vitamin a palmitate, vitamin a acetate, palmitate de rétinyle, retinyl`,
     TOP_TEN,
   ),
   defineEveryday('retinoid', 'retinoid, retinoids, retinols, hpr'),

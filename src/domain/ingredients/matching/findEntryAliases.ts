@@ -1,4 +1,5 @@
-import { findAliasAt, mayContainAlias, type Alias } from './aliases';
+import { findAliasAt, type Alias } from './aliases';
+import { mayContainAlias } from './mayContainAlias';
 import { splitWords } from './splitWords';
 
 /** Before a name: a negation, a comparison, or a substituent as in "t-butyl hydroquinone". */

@@ -26,7 +26,9 @@ export function cleanText(text: string): string {
 
 /** Turns the numbers of a list that starts with "1." or "1)" into bullets. */
 export function removeNumbering(text: string): string {
-  return /^1[.)] /m.test(text) ? text.replace(/^\d{1,3}[.)] /gm, '- ') : text;
+  return text.includes('\n') && /^1[.)] /m.test(text)
+    ? text.replace(/^\d{1,3}[.)] /gm, '- ')
+    : text;
 }
 
 /** Leaves one space between words, and none beside a line break or at either end. */

@@ -1,3 +1,5 @@
+import type { ActiveKey } from '../activeKey';
+import { getAliasKeys } from '../matching/aliases';
 import { findEntryAliases } from '../matching/findEntryAliases';
 import { hasPercentage } from '../matching/hasPercentage';
 import { LIST_HEADING, PROSE_WORD } from './labelPhrases';
@@ -27,15 +29,18 @@ function replaceHighlights(text: string, getReplacement: (subject: string) => st
 export function condenseHighlights(text: string): string {
   if (!text.includes(':')) return text;
   const listText = replaceHighlights(text, () => '');
+  if (listText === text) return text;
   const listParts = listText.split(',');
-  if (listText === text || listParts.length <= MIN_COMMA_COUNT) return text;
+  if (listParts.length <= MIN_COMMA_COUNT) return text;
 
-  const listedKeys = new Set(listParts.flatMap(findEntryAliases).flatMap((alias) => alias.keys));
-  const addsActive = (subject: string): boolean =>
-    findEntryAliases(subject).some(
-      (alias) => alias.kind !== 'everyday' && alias.keys.some((key) => !listedKeys.has(key)),
-    );
-  return replaceHighlights(text, (subject) =>
-    hasPercentage(subject) || addsActive(subject) ? `${subject};` : '',
-  );
+  let listedKeys: ActiveKey[] | undefined;
+  return replaceHighlights(text, (subject) => {
+    if (hasPercentage(subject)) return `${subject};`;
+    const aliases = findEntryAliases(subject).filter((alias) => alias.kind !== 'everyday');
+    const addsActive = getAliasKeys(aliases).some((key) => {
+      listedKeys ??= getAliasKeys(listParts.flatMap(findEntryAliases));
+      return !listedKeys.includes(key);
+    });
+    return addsActive ? `${subject};` : '';
+  });
 }

@@ -1,22 +1,28 @@
 import { findEntryAliases, isWholeEntry } from '../matching/findEntryAliases';
 import { BRACKET_GROUP } from './brackets';
-import { LIST_END, LIST_HEADING, PROSE_WORD } from './labelPhrases';
+import { countProseWords, LIST_END, LIST_HEADING, PROSE_WORD } from './labelPhrases';
 
+/** `\b` knows only ASCII letters. */
+const WORD_START = '(?:\\b(?=[a-z])|(?=[\\u0400-\\ud7ff]))';
 /** Bracket groups match too and are skipped, so that "(avoid the eyes)" does not end the list. */
 const BOUNDARY = new RegExp(
-  `(?<![a-z])(?:(${LIST_HEADING})|(${LIST_END}))|${BRACKET_GROUP}`,
+  `${WORD_START}(?:(${LIST_HEADING})|(${LIST_END}))|${BRACKET_GROUP}`,
   'gim',
 );
 
 /** These headings continue a list, so the text before them is its first part. */
 const CONTINUATION_HEADING = /^(?:inactive|other|non|may)/i;
 const WATER_AS_FIRST_ENTRY = /(?:\n|\. )(?=(?:Aqua|AQUA|Water|WATER) ?[,;/(•·])/;
+const SEPARATORS_PER_PROSE_WORD = 3;
 const MIN_COMMA_COUNT_WITHOUT_HEADING = 6;
 
 /** Tells a list that precedes a heading from a product name or a description. */
 function isListText(text: string): boolean {
-  if (PROSE_WORD.test(text)) return false;
-  return /[,;•·%]/.test(text) || findEntryAliases(text).some((alias) => isWholeEntry(alias, text));
+  const separatorCount = text.split(/[,;•·%]/).length - 1;
+  if (separatorCount > SEPARATORS_PER_PROSE_WORD * countProseWords(text)) return true;
+  return text
+    .split('\n')
+    .some((line) => findEntryAliases(line).some((alias) => isWholeEntry(alias, line)));
 }
 
 /** Returns the list that follows directions or a warning without a heading, or "". */

@@ -11,16 +11,15 @@ const QUALIFIER = '(?:(?:in)?active|other|(?:non-?)?medicinal|key|full)';
 /** A translation or remark, as in "Ingredients/Ingrédients" and "Ingredients (INCI)". */
 const HEADING_SUFFIX = `(?: ?/ ?${HEADING_WORD}| ?\\([^()\\n]{1,30}\\)(?= ?:)| \\(inci\\)| list| (?:in)?actifs?){0,4}`;
 /** Without a colon, "ingredients from organic farming" is a sentence and not a heading. */
-const NO_SENTENCE =
-  '(?![a-z]|\\s(?:that|which|from|of|are|is|in|to|and|may|lists?|issus)\\b|[.,](?!\\S))';
+const NO_SENTENCE = '(?![a-z]|\\s(?:that|which|from|of|are|is|in|to|and|may|lists?|issus)\\b)';
 
 /** Regular expression source for the heading above a list. */
 export const LIST_HEADING = [
   `(?:${QUALIFIER}\\s)?${HEADING_WORD}${HEADING_SUFFIX} ?:`,
   `${QUALIFIER}\\s${HEADING_WORD}${HEADING_SUFFIX}${NO_SENTENCE}(?:\\spurposes?)?`,
-  `^${HEADING_WORD}${HEADING_SUFFIX}${NO_SENTENCE}`,
+  `(?<![a-z] )${HEADING_WORD}${HEADING_SUFFIX}${NO_SENTENCE}`,
   'ingr[eé]dients?\\s(?:in)?actifs?\\b',
-  '\\b(?:(?:in)?actives?|formula) ?:',
+  '\\b(?:(?:in)?actives?|contains|formula) ?:',
   'may\\scontain',
 ].join('|');
 
@@ -29,7 +28,12 @@ const END_PHRASES = [
   ...['how to use', 'us(?:es?|age)(?= ?:)', 'mode d.?emploi', 'mise en garde', 'modo de uso'],
   ...['anwendung', 'advertencias', 'avvertenze', 'for external use', 'keep out of', 'avoid'],
   ...['(?:do not|don.t|never) (?:use|mix|combine|apply|layer)', 'patch test', 'store (?:in|at)'],
-  ...['(?:does not|doesn.t) contain', 'free (?:of|from)', '(?:formulated|made) without'],
+  ...[
+    '(?:does not|doesn.t) contain',
+    'contains no',
+    'free (?:of|from)',
+    '(?:formulated|made) without',
+  ],
   ...['made in', 'manufactured', 'distributed by', 'dist\\.? by', 'fabriqué en', 'www'],
   'please (?:be aware|note|refer)',
 ];
@@ -39,7 +43,11 @@ export const LIST_END = `\\b(?:${END_PHRASES.join('|').replace(/ (?!\?)/g, '\\s'
 
 /** Words that occur in sentences and in no ingredient name. */
 export const PROSE_WORD =
-  /\b(?:the|to|for|with|your|you|our|is|are|this|that|it|if|or|on|use|skin|helps?|apply|le|les|sur|pour|und|para)\b/i;
+  /\b(?:the|to|for|with|your|you|our|is|are|be|do|not|together|this|that|it|if|or|on|use|skin|helps?|apply|le|les|sur|pour|und|para)\b/i;
+
+export function countProseWords(text: string): number {
+  return text.split(PROSE_WORD).length - 1;
+}
 
 /** Regular expression source for a word that cannot be the first word of a name. */
 export const NAME_SUFFIX_WORD =
@@ -47,3 +55,6 @@ export const NAME_SUFFIX_WORD =
 
 /** Regular expression source for a word that cannot be the last word of a name, such as "Ethyl". */
 export const NAME_PREFIX_WORD = '(?:[a-z]{2}yl|hydro(?:genated|lyzed))';
+
+/** Regular expression source for a word whose period does not end an entry. */
+export const ABBREVIATION = '\\b(?:denat|vit|no|st|spp?|var|ext|[ld])';

@@ -1,8 +1,8 @@
 import { isKnownWord } from '../spelling/vocabulary';
 import { BRACKET_GROUP } from './brackets';
-import { NAME_PREFIX_WORD, NAME_SUFFIX_WORD } from './labelPhrases';
+import { ABBREVIATION, NAME_PREFIX_WORD, NAME_SUFFIX_WORD } from './labelPhrases';
+import { removeRemarks } from './removeRemarks';
 
-const ABBREVIATION = '\\b(?:denat|vit|no|st|spp?|var|ext|[ld])';
 const AMOUNT = '\\d ?(?:%|ppm)';
 
 const SEPARATORS = [
@@ -18,18 +18,15 @@ const SEPARATORS = [
 ];
 const TOKEN = new RegExp(`${BRACKET_GROUP}|(${SEPARATORS.join('|')})`, 'gi');
 
-const DRUG_PURPOSE =
-  /(%\)?)(?:[ .…:]{0,80}(?:purposes?|sunscreens?|acne (?:treatment|medication)|skin (?:protectant|lightener))\b)+/gi;
-const FOOTNOTE =
-  /\.\s{1,3}\*{1,3}(?=[^,.\n]{0,60}(?:organic|natural|essential))[^,.()[\]\n]{1,80}(?![^.\n])/gi;
+const MAX_TRANSLATION_COUNT = 3;
 const BLEND_CONJUNCTION = /\(and\)/gi;
 
 /** A space follows the hyphen when the text was copied from wrapped lines. */
-const HYPHENATED_WORD = /-(?<=([a-z]{1,45})-)([\n ])(?=([a-z]{1,45}))/gi;
+const HYPHENATED_WORD = /-([\n ])(?<=([a-z]{1,45})-[\n ])(?=([a-z]{1,45}))/gi;
 const MAX_SYLLABLE_LENGTH = 3;
-const BREAK_AFTER_HYPHEN = /([a-z\d][-/])\n/gi;
+const BREAK_AFTER_HYPHEN = /([a-z\d][-/])\n(?!\n)/gi;
 const BREAK_INSIDE_NAME = new RegExp(
-  `\\n(?:(?<=${NAME_PREFIX_WORD}\\n)|(?=${NAME_SUFFIX_WORD}\\b))`,
+  `\\n(?:(?<=${NAME_PREFIX_WORD}\\n)(?!\\n)|(?<!\\n\\n)(?=${NAME_SUFFIX_WORD}\\b(?! [a-z])))`,
   'gi',
 );
 /** A blank line, a bullet or a preceding percentage. */
@@ -53,7 +50,7 @@ function splitAtSeparators(text: string): string[] {
 }
 
 /** Removes the hyphen that splits a word, as in "Reti-nol", and keeps that of "L-Ascorbic". */
-function resolveHyphen(hyphen: string, start: string, gap: string, end: string): string {
+function resolveHyphen(hyphen: string, gap: string, start: string, end: string): string {
   if (isKnownWord(`${start}${end}`.toLowerCase())) return '';
   if (gap === ' ') return hyphen;
   return end.length > MAX_SYLLABLE_LENGTH && isKnownWord(end.toLowerCase()) ? '-' : '';
@@ -63,19 +60,25 @@ function resolveHyphen(hyphen: string, start: string, gap: string, end: string):
 function resolveLineBreaks(text: string): string {
   if (!text.includes('\n')) return text;
   const joinedText = text.replace(BREAK_AFTER_HYPHEN, '$1').replace(BREAK_INSIDE_NAME, ' ');
-  const lines = joinedText.split('\n').filter(Boolean);
-  const separatorCount = splitAtSeparators(lines.join(' ')).length - 1;
+  const lines = joinedText.replace(BREAK_BETWEEN_ENTRIES, '; ').split('\n');
+  if (lines.length === 1) return lines.join();
+  const separatorCount = splitAtSeparators(joinedText.replace(/\n/g, ' ')).length - 1;
   const hasOneNamePerLine = separatorCount * 2 < lines.length;
-  return joinedText
-    .replace(BREAK_BETWEEN_ENTRIES, '; ')
-    .replace(/\n/g, hasOneNamePerLine ? '; ' : ' ');
+  return lines.join(hasOneNamePerLine ? '; ' : ' ');
+}
+
+/** A slash joins translations, as in "Aqua / Water", unless the list has no other separator. */
+function resolveSlashes(text: string): string {
+  if (/[,;•·]/.test(text)) return text;
+  const parts = text.split(' / ');
+  return parts.length > MAX_TRANSLATION_COUNT ? parts.join('; ') : text;
 }
 
 /** Returns `part` without the punctuation around it, or "" when it holds no name. */
 function trimEntry(part: string): string {
   if (TRIMMED_ENTRY.test(part)) return part;
-  if (!LETTER.test(part)) return '';
   const entry = part.replace(LEADING_NOISE, '');
+  if (!LETTER.test(entry)) return '';
   let endIndex = entry.length;
   while (endIndex > 0 && TRAILING_NOISE.includes(entry.charAt(endIndex - 1))) endIndex -= 1;
   const keepsPeriod = entry[endIndex] === '.' && /denat$/i.test(entry.slice(0, endIndex));
@@ -84,11 +87,10 @@ function trimEntry(part: string): string {
 
 /** Splits one section of a label, which holds only ingredients, into its entries. */
 export function splitEntries(section: string): string[] {
-  const text = section
-    .trim()
+  const text = removeRemarks(section.trim())
     .replace(HYPHENATED_WORD, resolveHyphen)
-    .replace(DRUG_PURPOSE, '$1;')
-    .replace(FOOTNOTE, '')
     .replace(BLEND_CONJUNCTION, ';');
-  return splitAtSeparators(resolveLineBreaks(text)).map(trimEntry).filter(Boolean);
+  return splitAtSeparators(resolveLineBreaks(resolveSlashes(text)))
+    .map(trimEntry)
+    .filter(Boolean);
 }
