@@ -5,6 +5,7 @@ import { compareProductNames } from '../routine/compareProductNames';
 import { getProductRoutines, haveCommonRoutine, type RoutineSet } from '../routine/routineSet';
 import type { WeekConflict } from './findWeekConflicts';
 import {
+  findMaskRoutines,
   getAllowedSlots,
   getMaxDayCount,
   hasFixedSchedule,
@@ -18,6 +19,8 @@ export interface ProductNode {
   /** The preferred slot comes first. */
   allowedSlots: Slot[];
   maxDayCount: number;
+  /** Between equal schedules, a plan takes the one with fewer of these. */
+  maskRoutines: RoutineSet;
   /** A plan never puts these in a routine with this product. */
   avoidNeighbors: Set<ProductNode>;
   /** One entry for each caution rule. A plan shares as few routines with these as it can. */
@@ -83,6 +86,7 @@ function createNode(product: Product, products: readonly Product[]): ProductNode
     currentRoutines: getProductRoutines(product),
     allowedSlots: getAllowedSlots(product),
     maxDayCount: getMaxDayCount(product, products),
+    maskRoutines: findMaskRoutines(product, products),
     avoidNeighbors: new Set(),
     cautionNeighbors: [],
   };

@@ -24,7 +24,7 @@ type GetRoutines = (neighbor: ProductNode) => RoutineSet;
 type Criterion = (candidate: ScheduleCandidate) => number;
 
 /**
- * Yields the schedules of `node` that have no conflict with a decided neighbor, best first.
+ * Returns the schedules of `node` that have no conflict with a decided neighbor, best first.
  * Of schedules that are equally good, the one that starts soonest from `startWeekday` comes first.
  */
 export function rankSchedules(
@@ -84,6 +84,7 @@ function listCriteria(
     (candidate) => (currentSlots.length > 1 ? leavesPrimarySlot(candidate) : 0),
     (candidate) => (keepsWeekdays(candidate) ? 0 : candidate.consecutiveDayCount),
     (candidate) => countCautions(node, candidate.routines, getRoutines),
+    (candidate) => countRoutines(intersectRoutines(candidate.routines, node.maskRoutines)),
     countDaysNextToAcid,
     (candidate) => (keepsWeekdays(candidate) ? 0 : candidate.unevenness),
     leavesPrimarySlot,

@@ -127,6 +127,16 @@ describe('among equal plans', () => {
     ]);
   });
 
+  test('an acid avoids the night of a clay mask that has no active', () => {
+    const clayMask = createNightly('Kaolin', { category: 'mask', weekdays: [6] });
+
+    expect(planSchedules({ ...tretinoin, weekdays: [1, 3, 5] }, acid, clayMask)).toEqual([
+      'unchanged',
+      'pm Thu, Sun',
+      'unchanged',
+    ]);
+  });
+
   test('the rest night is the night of a weekly exfoliant', () => {
     const salicylic = createNightly('Salicylic Acid', { weekdays: [0] });
 

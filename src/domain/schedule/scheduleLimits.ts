@@ -4,7 +4,13 @@ import type { InteractionRule } from '../interactions/interactionRule';
 import type { Product, Slot } from '../products/product';
 import { getProductSlots } from '../routine/getProductSlots';
 import { isSleepingMask } from '../routine/isSleepingMask';
-import { countRoutines, getProductRoutines } from '../routine/routineSet';
+import {
+  countRoutines,
+  getProductRoutines,
+  mergeRoutines,
+  NO_ROUTINES,
+  type RoutineSet,
+} from '../routine/routineSet';
 
 /** Days a week that a plan gives to an active, shared by all the products that hold it. */
 const PLANNED_DAY_COUNTS: [ActiveKey, number][] = [
@@ -48,6 +54,16 @@ export function exceedsUsualFrequency(product: Product): boolean {
   return (
     product.actives.includes('aha') &&
     countRoutines(getProductRoutines(product)) > MAX_USUAL_AHA_USE_COUNT
+  );
+}
+
+/** For a retinoid or an AHA, returns the routines with a wash-off mask, which may dry the skin. */
+export function findMaskRoutines(product: Product, products: readonly Product[]): RoutineSet {
+  if (!hasRetinoidOrAha(product)) return NO_ROUTINES;
+  return mergeRoutines(
+    products
+      .filter((other) => other !== product && other.category === 'mask' && !isSleepingMask(other))
+      .map(getProductRoutines),
   );
 }
 
