@@ -67,6 +67,7 @@ describe('the proposed plan', () => {
 
     expect(screen.getByText('Twice a day → every morning')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Your mornings' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Every day: Benzoyl Peroxide')).toBeOnTheScreen();
   });
 
   test("starts on the locale's first weekday", async () => {

@@ -24,6 +24,14 @@ function getStatus({ draft, uncheckedCount }: PlanStatusBannerProps): BannerProp
   const conflictCount = unresolvedFindings.length + editConflicts.length;
   const changeSummary = formatCount(changes.length, 'product changes', 'products change');
 
+  if (!draft.isValid) {
+    return {
+      tone: 'neutral',
+      icon: 'calendar',
+      title: 'A product has no days',
+      message: 'Pick a day for it to use this plan.',
+    };
+  }
   if (conflictCount > 0) {
     const planMessage =
       changes.length > 0 ? `${changeSummary} to fix the rest.` : 'New days alone can’t fix this.';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 
 import { AppText } from '@/components/base/AppText';
 import { Banner } from '@/components/base/Banner';
@@ -10,7 +9,6 @@ import { WeekdayPicker } from '@/components/domain/WeekdayPicker';
 import { ErrorBanner } from '@/components/state/ErrorBanner';
 import type { Weekday } from '@/domain/calendar/weekday';
 import { getFindingKey } from '@/domain/interactions/findInteractions';
-import { type Product, ProductRecordSchema } from '@/domain/products/product';
 import type { WeekConflict } from '@/domain/schedule/findWeekConflicts';
 import { SPACING } from '@/theme/metrics';
 
@@ -26,13 +24,12 @@ interface ScheduleChangeRowProps {
 }
 
 export function ScheduleChangeRow({
-  change: { before, after },
+  change: { before, after, weekdaysError },
   conflicts,
   firstWeekday,
   onChangeWeekdays,
 }: ScheduleChangeRowProps): ReactElement {
   const { beforeText, afterText } = formatScheduleChange(before, after, firstWeekday);
-  const weekdaysError = validateWeekdays(after);
 
   function formatConflict({ products: [productA, productB], routines }: WeekConflict): string {
     const otherProduct = productA.id === after.id ? productB : productA;
@@ -73,11 +70,6 @@ export function ScheduleChangeRow({
       ))}
     </View>
   );
-}
-
-/** Returns the message that the product form shows for the same weekdays, if any. */
-export function validateWeekdays({ weekdays }: Product): string | undefined {
-  return v.safeParse(ProductRecordSchema.entries.weekdays, weekdays).issues?.[0].message;
 }
 
 const styles = StyleSheet.create({

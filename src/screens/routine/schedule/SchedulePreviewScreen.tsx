@@ -12,7 +12,6 @@ import { useServices } from '@/store/appContext';
 
 import { PlanDetails } from './PlanDetails';
 import { formatUncheckedCount, PlanStatusBanner } from './PlanStatusBanner';
-import { validateWeekdays } from './ScheduleChangeRow';
 import { useApplyPlan } from './useApplyPlan';
 import { useScheduleDraft } from './useScheduleDraft';
 
@@ -43,7 +42,7 @@ export function SchedulePreviewScreen({
   const backButton = <Button label="Back to my routine" onPress={returnToRoutine} />;
 
   if (draft.changes.length === 0 && draft.unresolvedFindings.length === 0) {
-    const message = 'None of your mornings or evenings has a pair to avoid.';
+    const message = 'Your week has no pairs to avoid.';
     return (
       <Screen header={header} footer={backButton}>
         <MessageState
@@ -62,7 +61,7 @@ export function SchedulePreviewScreen({
       {hasFailed && <ErrorBanner message={SAVE_FAILED_MESSAGE} />}
       <Button
         label="Use this plan"
-        isDisabled={draft.changes.some(({ after }) => validateWeekdays(after))}
+        isDisabled={!draft.isValid}
         isLoading={isSaving}
         onPress={() => void confirmPlan()}
       />

@@ -26,7 +26,7 @@ const EXPLANATIONS: Record<UnresolvedReason, { cause: string; nextStep: string }
     nextStep: 'If either was prescribed, ask your prescriber. Otherwise unlock or pause one.',
   },
   noFreeRoutine: {
-    cause: 'There’s no free morning or night that suits either of these.',
+    cause: 'We found no free morning or night that suits either one, so we can’t keep them apart.',
     nextStep: 'Pause one that wasn’t prescribed, or ask your prescriber about a day off.',
   },
 };

@@ -15,67 +15,75 @@ const TILE_SIZE = 40;
 const MIN_GRID_WINDOW_WIDTH = 375;
 const MAX_GRID_ENTRY_COUNT = 3;
 
-/** Seven columns where they fit. Seven rows on a narrow phone, with larger text or on full days. */
+/**
+ * Seven columns where they fit, and seven rows on a narrow phone, with larger text or on full days.
+ * Seven equal days are one row.
+ */
 export function WeekDays({ days }: { days: DaySummary[] }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+
+  const [firstDay] = days;
+  if (firstDay && new Set(days.map(formatProductNames)).size === 1) {
+    return <DayRow title="Every day" day={firstDay} />;
+  }
+
   const isGrid =
     width / fontScale >= MIN_GRID_WINDOW_WIDTH &&
     days.every(({ entries }) => entries.length <= MAX_GRID_ENTRY_COUNT);
+  const Day = isGrid ? DayColumn : DayRow;
   return (
     <View style={isGrid ? styles.grid : styles.list}>
       {days.map((day) => (
-        <View
-          key={day.weekday}
-          accessible
-          role="group"
-          aria-label={`${WEEKDAY_NAMES[day.weekday]}: ${formatProductNames(day)}`}
-          style={isGrid ? styles.column : styles.row}
-        >
-          {isGrid ? <DayColumn day={day} /> : <DayRow day={day} />}
-        </View>
+        <Day key={day.weekday} title={WEEKDAY_NAMES[day.weekday]} day={day} />
       ))}
     </View>
   );
 }
 
-function DayColumn({ day: { weekday, entries } }: { day: DaySummary }): ReactElement {
+interface DayProps {
+  title: string;
+  day: DaySummary;
+}
+
+function DayColumn({ title, day }: DayProps): ReactElement {
+  const styles = useStyles();
   return (
-    <>
+    <View accessible role="group" aria-label={formatDayLabel(title, day)} style={styles.column}>
       <AppText variant="label" color="textSecondary">
-        {WEEKDAY_NAMES[weekday].charAt(0)}
+        {title.charAt(0)}
       </AppText>
-      {entries.map(({ product, shortLabel }) => (
+      {day.entries.map(({ product, shortLabel }) => (
         <LabelledTile key={product.id} label={shortLabel}>
           <ProductThumbnail product={product} size={TILE_SIZE} />
         </LabelledTile>
       ))}
-      {entries.length === 0 && (
+      {day.entries.length === 0 && (
         <LabelledTile label="Rest">
           <RestTile />
         </LabelledTile>
       )}
-    </>
+    </View>
   );
 }
 
-function DayRow({ day }: { day: DaySummary }): ReactElement {
+function DayRow({ title, day }: DayProps): ReactElement {
   const styles = useStyles();
   const [firstEntry] = day.entries;
   return (
-    <>
+    <View accessible role="group" aria-label={formatDayLabel(title, day)} style={styles.row}>
       {firstEntry ? (
         <ProductThumbnail product={firstEntry.product} size={TILE_SIZE} />
       ) : (
         <RestTile />
       )}
       <View style={styles.rowText}>
-        <AppText variant="label">{WEEKDAY_NAMES[day.weekday]}</AppText>
+        <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {formatProductNames(day)}
         </AppText>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -112,12 +120,16 @@ function RestTile(): ReactElement {
   );
 }
 
+function formatDayLabel(title: string, day: DaySummary): string {
+  return `${title}: ${formatProductNames(day)}`;
+}
+
 function formatProductNames({ entries }: DaySummary): string {
   return entries.map(({ product }) => product.name).join(', ') || 'Rest';
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  grid: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   labelledTile: { alignItems: 'center', gap: SPACING.xs },
   tileLabel: { fontFamily: FONT_FAMILIES.regular, letterSpacing: -0.3 },

@@ -9,7 +9,7 @@ const SHORT_LABELS: [ActiveKey, string][] = [
   ['retinoid', 'Retinoid'],
   ['aha', 'Acid'],
   ['benzoyl_peroxide', 'BPO'],
-  ['hydrogen_peroxide', 'H2O2'],
+  ['hydrogen_peroxide', 'Peroxide'],
   ['hydroquinone', 'HQ'],
   ['dapsone', 'Rx'],
   ['sulfacetamide', 'Rx'],

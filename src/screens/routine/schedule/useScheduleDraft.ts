@@ -1,14 +1,17 @@
 import { useMemo, useState } from 'react';
+import * as v from 'valibot';
 
 import type { Weekday } from '@/domain/calendar/weekday';
 import { getFindingKey } from '@/domain/interactions/findInteractions';
-import type { Product } from '@/domain/products/product';
+import { type Product, ProductRecordSchema } from '@/domain/products/product';
 import { findWeekConflicts, type WeekConflict } from '@/domain/schedule/findWeekConflicts';
 import { resolveConflicts, type UnresolvedFinding } from '@/domain/schedule/resolveConflicts';
 
 export interface ScheduleChange {
   before: Product;
   after: Product;
+  /** The product form's message when `after.weekdays` is invalid. */
+  weekdaysError: string | undefined;
 }
 
 export interface ScheduleDraft {
@@ -21,6 +24,7 @@ export interface ScheduleDraft {
   /** The findings of `products` that come from the user's edits. */
   editConflicts: WeekConflict[];
   hasEdits: boolean;
+  isValid: boolean;
   setWeekdays: (productId: string, weekdays: Weekday[]) => void;
 }
 
@@ -45,17 +49,22 @@ export function useScheduleDraft(savedProducts: Product[]): ScheduleDraft {
     };
   }, [plan, products]);
 
+  const changes = products.flatMap((after, index) => {
+    const before = savedProducts[index];
+    if (!before || before === plan.products[index]) return [];
+    const { issues } = v.safeParse(ProductRecordSchema.entries.weekdays, after.weekdays);
+    return { before, after, weekdaysError: issues?.[0].message };
+  });
+
   return {
     products,
-    changes: products.flatMap((after, index) => {
-      const before = savedProducts[index];
-      return before && before !== plan.products[index] ? { before, after } : [];
-    }),
+    changes,
     unresolvedFindings,
     editConflicts,
     hasEdits: products.some(
       ({ weekdays }, index) => weekdays.join() !== plan.products[index]?.weekdays.join(),
     ),
+    isValid: changes.every(({ weekdaysError }) => !weekdaysError),
     setWeekdays: (productId, weekdays) =>
       setEdits({
         plan,
