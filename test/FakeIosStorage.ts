@@ -19,6 +19,8 @@ export class FakeIosStorage implements KeyValueStorage {
   operationCount = 0;
   /** Decides which file operations fail, by their zero-based index. */
   shouldFailOperation: (operationIndex: number) => boolean = () => false;
+  /** The key whose file cannot be read. */
+  unreadableKey: string | null = null;
   private readonly manifest: Manifest;
   private readonly cache = new Map<string, string>();
 
@@ -38,6 +40,10 @@ export class FakeIosStorage implements KeyValueStorage {
 
   async getItem(key: string): Promise<string | null> {
     if (this.manifest.get(key) !== null) return this.manifest.get(key) ?? null;
+    if (key === this.unreadableKey) {
+      this.manifest.delete(key);
+      throw new Error('Failed to read storage file.');
+    }
     const value = this.cache.get(key) ?? this.disk.files.get(key) ?? null;
     if (value === null) this.manifest.delete(key);
     return value;

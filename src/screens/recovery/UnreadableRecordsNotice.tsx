@@ -60,8 +60,8 @@ export function UnreadableRecordsNotice(): ReactElement | null {
         ]}
       >
         <AppText color="textSecondary">
-          Enter what is missing again, or restore a backup in Settings. The unreadable data stays on
-          this phone, untouched.
+          First close Dewlayer and open it again. If something is still missing, enter it again or
+          restore a backup in Settings. The unreadable data stays on this phone, untouched.
         </AppText>
       </Dialog>
     </>
