@@ -14,6 +14,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    actionTimeout: 30_000,
     baseURL: previewUrl ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -26,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: 'screenBenchmark.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: previewUrl

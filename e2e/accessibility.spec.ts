@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './app';
-import { SCREEN_STATES } from './screens/screenStates';
+import { SCREEN_STATES } from './screens/allScreenStates';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const ANIMATION_TIMEOUT_MS = 500;

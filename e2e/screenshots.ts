@@ -1,5 +1,5 @@
 import { test } from './app';
-import { SCREEN_STATES } from './screens/screenStates';
+import { SCREEN_STATES } from './screens/allScreenStates';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },

@@ -15,7 +15,7 @@ import { FakeRecognizer } from './FakeRecognizer';
 import { FakeStorage } from './FakeStorage';
 
 /** Local times on Monday 11 January 2027. */
-export const MONDAY_MORNING = new Date(2027, 0, 11, 8, 0);
+const MONDAY_MORNING = new Date(2027, 0, 11, 8, 0);
 export const MONDAY_EVENING = new Date(2027, 0, 11, 21, 0);
 
 export function createFakeServices() {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorRole } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
+import { useLargeText } from '@/theme/useLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -36,9 +37,10 @@ export function ListRow({
   isDisabled,
   isExpanded,
 }: ListRowProps): ReactElement {
+  const isLargeText = useLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={titleColor} />}
+      {icon && !isLargeText && <IconTile icon={icon} color={titleColor} />}
       <View style={styles.text}>
         <AppText color={titleColor}>{title}</AppText>
         {subtitle && (

@@ -25,7 +25,6 @@ export const SLOTS = ['am', 'pm'] as const;
 export type Slot = (typeof SLOTS)[number];
 
 const USAGES = [...SLOTS, 'both'] as const;
-export type Usage = (typeof USAGES)[number];
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_INGREDIENTS_TEXT_LENGTH = 20_000;
