@@ -26,12 +26,12 @@ test('a day chosen in the calendar is logged', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Thu 31 Dec, Poor' })).toBeVisible();
 });
 
-test('the note stops at 500 characters', async ({ page }) => {
+test('a pasted note over the limit is kept whole', async ({ page }) => {
   await openTodaysEntry(page);
 
   await page.getByLabel('Note (optional)').fill('a'.repeat(600));
 
-  await expect(page.getByText('500 / 500')).toBeVisible();
+  await expect(page.getByText('600 / 500')).toBeVisible();
 });
 
 test("dragging across the chart shows a day's value", async ({ page }) => {

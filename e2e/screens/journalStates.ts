@@ -102,6 +102,16 @@ const entryStates: ScreenState[] = [
     },
   },
   {
+    name: 'journal-entry-note-too-long',
+    open: async (page) => {
+      await openTodaysEntry(page, 'Load sample data');
+      await page.getByRole('radio', { name: 'Okay' }).click();
+      await page.getByLabel('Note (optional)').fill('Tight and flaky. '.repeat(32));
+      await pressButton(page, 'Save');
+      await expect(page.getByText('Shorten the note, then save.')).toBeVisible();
+    },
+  },
+  {
     name: 'journal-entry-save-failed',
     open: async (page) => {
       await openTodaysEntry(page, 'Load sample data', 'Make writes fail');

@@ -1,4 +1,4 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment <rootDir>/test/TimeZoneEnvironment.js */
 import { screen } from '@testing-library/react-native';
 
 import { createDailyEntries, createJournalEntry, repeatDay } from '../createJournalEntry';
@@ -104,4 +104,16 @@ it('an entry opened from the runner omits skipped products', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'A serum' })).not.toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'B serum' })).toBeChecked();
+});
+
+it('a routine of a later weekday logs to today', async () => {
+  const products = [createProductRecord({ name: 'Serum' })];
+  await renderApp({ isPro: true, products, time: new Date('2027-01-11T21:00') });
+  await press(/^Wednesday/, 'radio');
+  await press('Start routine');
+  await pressAfterDelay('Finish');
+
+  await pressAfterDelay('Log today in journal');
+
+  expect(queryButton('Today, change date')).toBeOnTheScreen();
 });

@@ -17,11 +17,6 @@ function getCheckbox(name: string | RegExp) {
   return screen.getByRole('checkbox', { name });
 }
 
-async function chooseDate(name: RegExp) {
-  await press(/change date$/);
-  await press(name, 'radio');
-}
-
 describe('a new entry', () => {
   it('takes a rating and Save', async () => {
     await openJournal({ products });
@@ -84,6 +79,17 @@ describe('a new entry', () => {
     await typeText('Note (optional)', 'Calm');
 
     expect(screen.getByText('4 / 500')).toBeOnTheScreen();
+  });
+
+  it('keeps a note over the limit and refuses the save', async () => {
+    await openJournal();
+    await press('Log today');
+    await typeText('Note (optional)', 'a'.repeat(501));
+
+    await saveRating('Good');
+
+    expect(screen.getByText('Keep the note to 500 characters.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('a'.repeat(501))).toBeOnTheScreen();
   });
 
   it('asks before Back discards it', async () => {
@@ -207,50 +213,5 @@ describe('a saved entry', () => {
     await press('Edit today');
 
     expect(getCheckbox(/Old toner \(deleted\)/)).toBeChecked();
-  });
-});
-
-describe('the calendar', () => {
-  beforeEach(async () => {
-    await openJournal({ products, journalEntries: [createJournalEntry('2027-01-05')] });
-    await press('Log today');
-  });
-
-  it('marks logged days', async () => {
-    await press(/change date$/);
-
-    expect(screen.getByRole('radio', { name: /logged as/ })).toHaveAccessibleName(
-      'Tuesday 5 January 2027, logged as Okay',
-    );
-  });
-
-  it('disables future days and months', async () => {
-    await press(/change date$/);
-
-    expect(screen.getByRole('radio', { name: 'Tuesday 12 January 2027' })).toBeDisabled();
-    expect(queryButton('Next month')).toBeDisabled();
-  });
-
-  it("pre-fills the chosen date's routines", async () => {
-    await chooseDate(/^Sunday 10 January/);
-
-    expect(getCheckbox('Sunday mask')).toBeChecked();
-  });
-
-  it('keeps a typed note when the date changes', async () => {
-    await typeText('Note (optional)', 'Calm');
-
-    await chooseDate(/^Sunday 10 January/);
-    await saveRating('Good');
-
-    expect(queryButton('Yesterday, Good, 3 products, Calm')).toBeOnTheScreen();
-  });
-
-  it('asks to overwrite when the chosen date has an entry', async () => {
-    await chooseDate(/^Tuesday 5 January/);
-
-    await press('Save');
-
-    expect(screen.getByText(/already logged Tuesday 5 January 2027/)).toBeOnTheScreen();
   });
 });

@@ -66,6 +66,15 @@ describe('buildEntry', () => {
     expect(buildEntry({ ...DRAFT, rating: null }, identity)).toBeNull();
   });
 
+  it.each([
+    [500, true],
+    [501, false],
+  ])('with a note of %i characters, succeeds: %s', (noteLength, expected) => {
+    const entry = buildEntry({ ...DRAFT, note: 'a'.repeat(noteLength) }, identity);
+
+    expect(entry !== null).toBe(expected);
+  });
+
   it('omits a blank note', () => {
     expect(buildEntry({ ...DRAFT, note: ' \n' }, identity)).not.toHaveProperty('note');
   });

@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import { getWeekday, type LocalDate } from '../calendar/localDate';
 import { SLOTS, type Product } from '../products/product';
 import { selectRoutineProducts } from '../routine/selectRoutineProducts';
-import type { Concern, JournalEntry, Rating } from './journalEntry';
+import { JournalEntrySchema, type Concern, type JournalEntry, type Rating } from './journalEntry';
 
 /** The editable fields of an entry. */
 export interface EntryDraft {
@@ -54,13 +56,18 @@ export function areDraftsEqual(first: EntryDraft, second: EntryDraft): boolean {
   );
 }
 
-/** Returns the entry to store, without a blank note, or null when `draft` has no rating. */
+/** Returns the schema's user-facing message, or null when `note` is valid. */
+export function validateNote(note: string): string | null {
+  return v.safeParse(JournalEntrySchema.entries.note, note).issues?.[0].message ?? null;
+}
+
+/** Returns the entry to store, or null when `draft` lacks a rating or has an invalid note. */
 export function buildEntry(
   draft: EntryDraft,
   identity: Pick<JournalEntry, 'id' | 'date'>,
 ): JournalEntry | null {
   const { rating, concerns, productIds } = draft;
-  if (rating === null) return null;
+  if (rating === null || validateNote(draft.note) !== null) return null;
   const note = draft.note.trim();
   return { ...identity, rating, concerns, productIds, ...(note === '' ? {} : { note }) };
 }

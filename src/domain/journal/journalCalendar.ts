@@ -42,7 +42,7 @@ export function listMonthWeeks(month: Month, firstWeekday: Weekday): (LocalDate 
 }
 
 /** Returns the months that have entries, newest first. */
-export function listLoggedMonths(entriesByMonth: EntriesByMonth): Month[] {
+function listLoggedMonths(entriesByMonth: EntriesByMonth): Month[] {
   return Object.keys(entriesByMonth)
     .filter((month) => entriesByMonth[month]?.length)
     .sort()

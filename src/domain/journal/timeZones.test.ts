@@ -1,4 +1,4 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
+/** @jest-environment <rootDir>/test/TimeZoneEnvironment.js */
 import {
   createDailyEntries,
   createJournalEntry,

@@ -34,8 +34,12 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
   const [confirmation, setConfirmation] = useState<'overwrite' | 'delete' | null>(null);
 
   const entry = buildEntry(draft, { id: savedEntry?.id ?? newEntryId, date });
-  const isRatingMissing = isSubmitted && entry === null;
-  const errorMessage = isRatingMissing ? 'Pick a face to rate your skin, then save.' : writeError;
+  const isRatingMissing = isSubmitted && draft.rating === null;
+  // The invalid field can be scrolled out of view, so the footer also names it.
+  const validationMessage = isRatingMissing
+    ? 'Pick a face to rate your skin, then save.'
+    : 'Shorten the note, then save.';
+  const errorMessage = isSubmitted && !entry ? validationMessage : writeError;
   const closeConfirmation = (): void => setConfirmation(null);
 
   function submitEntry(): void {

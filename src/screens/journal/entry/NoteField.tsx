@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { TextField } from '@/components/base/TextField';
+import { validateNote } from '@/domain/journal/entryDraft';
 import { MAX_NOTE_LENGTH } from '@/domain/journal/journalEntry';
 import { SPACING } from '@/theme/metrics';
 
@@ -12,21 +13,18 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ note, onChange }: NoteFieldProps): ReactElement {
+  const error = validateNote(note);
   return (
     <View style={styles.field}>
       <TextField
         label="Note (optional)"
         placeholder="Sleep, weather, anything new"
         multiline
-        maxLength={MAX_NOTE_LENGTH}
+        error={error}
         value={note}
         onChangeText={onChange}
       />
-      <AppText
-        variant="caption"
-        color={note.length >= MAX_NOTE_LENGTH ? 'caution' : 'textSecondary'}
-        align="right"
-      >
+      <AppText variant="caption" color={error ? 'avoid' : 'textSecondary'} align="right">
         {note.length} / {MAX_NOTE_LENGTH}
       </AppText>
     </View>

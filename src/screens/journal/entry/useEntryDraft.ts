@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { StackParams } from '@/app/routes';
 import { type LocalDate, toLocalDate } from '@/domain/calendar/localDate';
 import { areDraftsEqual, createEntryDraft, type EntryDraft } from '@/domain/journal/entryDraft';
-import { findEntry } from '@/domain/journal/journalCalendar';
+import { canLogDate, type EntriesByMonth, findEntry } from '@/domain/journal/journalCalendar';
 import type { JournalEntry } from '@/domain/journal/journalEntry';
 import { useJournalStore, useProductStore } from '@/store/appContext';
 
@@ -21,17 +21,25 @@ interface EntryDraftState {
   toggleProduct: (productId: string) => void;
 }
 
+/** The runner can pass a later day of the week. That run took place today. */
+function getInitialDate(date: LocalDate | undefined, entriesByMonth: EntriesByMonth): LocalDate {
+  const today = toLocalDate(new Date());
+  return date !== undefined && canLogDate(entriesByMonth, date, today) ? date : today;
+}
+
 /** Edited fields survive a change of date. The other fields follow the new date. */
 export function useEntryDraft(params: StackParams['JournalEntry']): EntryDraftState {
-  const [date, setDate] = useState(() => params.date ?? toLocalDate(new Date()));
+  const entriesByMonth = useJournalStore((state) => state.entriesByMonth);
+  const [initialDate] = useState(() => getInitialDate(params.date, entriesByMonth));
+  const [date, setDate] = useState(initialDate);
   const [edits, setEdits] = useState<Partial<EntryDraft>>({});
   const products = useProductStore((state) => state.products);
-  const savedEntry = useJournalStore((state) => findEntry(state.entriesByMonth, date));
+  const savedEntry = findEntry(entriesByMonth, date);
 
   const initialDraft = useMemo(() => {
-    const skippedProductIds = date === params.date ? (params.skippedProductIds ?? []) : [];
+    const skippedProductIds = date === initialDate ? (params.skippedProductIds ?? []) : [];
     return createEntryDraft({ date, savedEntry, products, skippedProductIds });
-  }, [date, params, products, savedEntry]);
+  }, [date, initialDate, params, products, savedEntry]);
   const draft = { ...initialDraft, ...edits };
 
   const toggleProduct = useCallback(

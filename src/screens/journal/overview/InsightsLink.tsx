@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/base/Card';
@@ -15,7 +15,12 @@ interface InsightsLinkProps {
 }
 
 export function InsightsLink({ entries, onPress }: InsightsLinkProps): ReactElement {
-  const summary = useMemo(() => summarizeInsights(computeProductInsights(entries)), [entries]);
+  // The summary reads the whole journal, so it is computed after the render that shows a save.
+  const deferredEntries = useDeferredValue(entries);
+  const summary = useMemo(
+    () => summarizeInsights(computeProductInsights(deferredEntries)),
+    [deferredEntries],
+  );
   return (
     <Card variant="row" accessibilityLabel={`Insights, ${summary}`} onPress={onPress}>
       <View style={styles.feature}>

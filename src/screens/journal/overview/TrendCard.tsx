@@ -62,7 +62,7 @@ export function TrendCard({ trend, today }: { trend: Trend; today: LocalDate }):
         summary={summarizeTrend(trend)}
         startLabel={formatShortDate(points[0]?.date ?? today)}
         endLabel="Today"
-        hint="Each day you log adds to the line"
+        hint="Each entry adds to the line"
         selectedIndex={selectedIndex}
         onSelectIndex={setSelectedIndex}
       />

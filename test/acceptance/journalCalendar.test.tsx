@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { createJournalEntry } from '../createJournalEntry';
+import { createProductRecord } from '../createProduct';
+import { openJournal, queryButton, saveRating } from '../journalActions';
+import { press, typeText } from '../renderApp';
+
+const products = [createProductRecord({ name: 'Sunday mask', weekdays: [0] })];
+
+async function chooseDate(name: RegExp) {
+  await press(/change date$/);
+  await press(name, 'radio');
+}
+
+describe('the calendar', () => {
+  beforeEach(async () => {
+    await openJournal({ products, journalEntries: [createJournalEntry('2027-01-05')] });
+    await press('Log today');
+  });
+
+  it('marks logged days', async () => {
+    await press(/change date$/);
+
+    expect(screen.getByRole('radio', { name: /logged as/ })).toHaveAccessibleName(
+      'Tuesday 5 January 2027, logged as Okay',
+    );
+  });
+
+  it('disables future days and months', async () => {
+    await press(/change date$/);
+
+    expect(screen.getByRole('radio', { name: 'Tuesday 12 January 2027' })).toBeDisabled();
+    expect(queryButton('Next month')).toBeDisabled();
+  });
+
+  it("pre-fills the chosen date's routines", async () => {
+    await chooseDate(/^Sunday 10 January/);
+
+    expect(screen.getByRole('checkbox', { name: 'Sunday mask' })).toBeChecked();
+  });
+
+  it('keeps a typed note when the date changes', async () => {
+    await typeText('Note (optional)', 'Calm');
+
+    await chooseDate(/^Sunday 10 January/);
+    await saveRating('Good');
+
+    expect(queryButton('Yesterday, Good, 1 product, Calm')).toBeOnTheScreen();
+  });
+
+  it('asks to overwrite when the chosen date has an entry', async () => {
+    await chooseDate(/^Tuesday 5 January/);
+
+    await press('Save');
+
+    expect(screen.getByText(/already logged Tuesday 5 January 2027/)).toBeOnTheScreen();
+  });
+});
