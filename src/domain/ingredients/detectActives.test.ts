@@ -49,6 +49,21 @@ describe('names', () => {
     ['retinol and glycolic acid', ['retinoid', 'aha']],
     ['retinol niacinamide', ['retinoid', 'niacinamide']],
     ['2% BHA', ['bha']],
+    ['2.5% BP', ['benzoyl_peroxide']],
+    ['SA 2%', ['bha']],
+    ['vitamins A, C and E', ['retinoid', 'vitamin_c', 'vitamin_e']],
+    ['alpha and beta hydroxy acids', ['aha', 'bha']],
+    ['α-hydroxy acid', ['aha']],
+    ['AHAs (glycolic, lactic, citric)', ['aha']],
+    ['Vitamin C (15%) with rosehip oil', ['vitamin_c']],
+    ['switched to retinol', ['retinoid']],
+    ['acids like glycolic acid', ['aha']],
+    ['retinol free from fragrance', ['retinoid']],
+    ['no fragrance, retinol, morning or night', ['retinoid']],
+    ['retinol - avoid eyes\nglycolic acid - use at night', ['retinoid', 'aha']],
+    ['Night cream. This is the one with retinol for my skin', ['retinoid']],
+    ['water, glycerin, aloe, oat, honey, rice, snail, bha', ['bha']],
+    ['Caprylyl Glycolic Acid Acrylates Copolymer', ['aha']],
     ['benzoyl peroxyde', ['benzoyl_peroxide']],
     ['niacinamide 10% + zinc', ['niacinamide']],
     ['glycolic\u00a0acid', ['aha']],
@@ -65,6 +80,12 @@ describe('look-alikes', () => {
     'Retinol-free',
     'Aqua. Warning: avoid AHA, retinol',
     'no retinol',
+    'No retinol, AHA or BHA',
+    'ohne Retinol',
+    'works like retinol',
+    'Free from:\nretinol\nAHA',
+    'Do not use with\nretinol, glycolic acid',
+    'Calamine BP',
     'Bio-Retinol',
     'retinol alternative',
     'Ethylhexyl Salicylate',
@@ -119,9 +140,23 @@ describe('trace amounts', () => {
   });
 
   test('an acid counts as the tenth entry', () => {
-    expect(detectText(TEN_BASE_ENTRIES.replace('Caffeine', 'Lactic Acid')).actives).toEqual([
+    expect(detectText(TEN_BASE_ENTRIES.replace('Caffeine', 'Glycolic Acid')).actives).toEqual([
       'aha',
     ]);
+  });
+
+  test('lactic acid is a trace after seven entries', () => {
+    const text = TEN_BASE_ENTRIES.replace('Allantoin', 'Lactic Acid');
+    expect(detectText(text).traceActives).toEqual(['aha']);
+  });
+
+  test.each<[string, ActiveKey[]]>([
+    ['Weekly Peel', ['bha']],
+    ['Exfoliating Toner', ['bha']],
+    ['Peel-Off Mask', []],
+  ])('an acid as the eleventh entry of %j gives the actives %j', (name, expectedActives) => {
+    const text = `${TEN_BASE_ENTRIES}, Salicylic Acid`;
+    expect(detectText(text, { name }).actives).toEqual(expectedActives);
   });
 
   test('drying alcohol is a trace after five entries', () => {
@@ -175,11 +210,21 @@ describe('product names', () => {
     ['Retinol 0.3%', 'Squalane, Jojoba Oil', ['retinoid']],
     ['Differin', '', ['retinoid', 'adapalene']],
     ['Tretinoin Cream', TEN_BASE_ENTRIES, ['retinoid']],
-    ['Retinol Night Cream', TEN_BASE_ENTRIES, []],
+    ['Retinol Night Cream', TEN_BASE_ENTRIES, ['retinoid']],
+    ['Plant Retinol Cream', `${TEN_BASE_ENTRIES}, Bakuchiol`, ['bakuchiol']],
+    ['Glycolic 7% Toner', TEN_BASE_ENTRIES, ['aha']],
+    ['SA Cleanser', `${TEN_BASE_ENTRIES}, Salicylic Acid`, ['bha']],
+    ['Sugar Scrub', TEN_BASE_ENTRIES, ['scrub']],
+    ['Differin Spot Gel 0.1%', '', ['retinoid', 'adapalene']],
     ['Retinol Alternative', 'Bakuchiol', ['bakuchiol']],
     ['Differin Gentle Cleanser', '', []],
     ['Vitamin C Serum', 'Ascorbyl Glucoside', ['vitamin_c_derivative']],
   ])('%j with the list %j has %j', (name, text, expectedActives) => {
     expect(detectText(text, { name }).actives).toEqual(expectedActives);
+  });
+
+  test('a named acid that a full list lacks is a trace', () => {
+    const { traceActives } = detectText(TEN_BASE_ENTRIES, { name: 'Glycolic Night Cream' });
+    expect(traceActives).toEqual(['aha']);
   });
 });

@@ -5,7 +5,7 @@ import { classifyAliases, type DetectionInput } from './matching/classifyAliases
 
 interface DetectedActives {
   actives: ActiveKey[];
-  /** Listed, but probably too dilute to act. No key is in both arrays. */
+  /** Probably too dilute to act, or only in the product's name. No key is in both arrays. */
   traceActives: ActiveKey[];
 }
 

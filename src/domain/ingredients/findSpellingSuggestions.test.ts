@@ -10,6 +10,7 @@ test.each([
   ['benzoil peroxide', 'Benzoyl peroxide'],
   ['tretinion', 'Tretinoin'],
   ['Diferin', 'Differin'],
+  ['glycolicacid', 'Glycolic acid'],
 ])('suggests a correction of %j', (entry, suggestedName) => {
   expect(findSpellingSuggestions({ ingredients: ['Aqua', entry] })).toEqual([
     { entry, suggestedName },
@@ -22,6 +23,8 @@ test.each([
   'Maleic Acid',
   'Folic Acid',
   'Niacin',
+  'Picolinamide',
+  'Salicyloyl Phytosphingosine',
   'Hexylresorcinol',
   'Arbutus Unedo Extract',
   'Ethyl Ferulate',

@@ -2,6 +2,7 @@ import { findEntryActives } from './findEntryActives';
 import { correctWord } from './spelling/correctWord';
 import { createWordSearch } from './spelling/createWordSearch';
 import { capitalizeText, matchCase } from './spelling/matchCase';
+import { separateWords } from './spelling/separateWords';
 import { ACTIVE_WORDS, isKnownWord } from './spelling/vocabulary';
 
 export interface SpellingSuggestion {
@@ -25,8 +26,9 @@ const findNearestActiveWords = createWordSearch(ACTIVE_WORDS);
 function correctActiveWords(entry: string): string {
   return entry.replace(WORD, (original, nextWord: string) => {
     const word = original.toLowerCase();
-    if (isKnownWord(word) || findNearestActiveWords(word).length === 0) return original;
-    const correctedWord = correctWord(word, nextWord);
+    if (isKnownWord(word)) return original;
+    const isNearActive = findNearestActiveWords(word).length > 0;
+    const correctedWord = isNearActive ? correctWord(word, nextWord) : separateWords(word);
     return correctedWord === undefined ? original : matchCase(correctedWord, original);
   });
 }

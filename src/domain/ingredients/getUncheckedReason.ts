@@ -1,23 +1,45 @@
 import { findSpellingSuggestions, type SpellingInput } from './findSpellingSuggestions';
+import { findEntryAliases } from './matching/findEntryAliases';
+import { splitWords } from './matching/splitWords';
+import { isKnownWord } from './spelling/vocabulary';
 
+/** `unsupportedScript` also covers Latin text in which few words are ingredient names. */
 export type UncheckedReason = 'noIngredients' | 'unsupportedScript' | 'unansweredSuggestion';
 
-/** Greek, Cyrillic, Hebrew, Arabic, Indic, Thai, kana, Chinese and Hangul, among others. */
-const NON_LATIN_LETTER = /[\u0370-\u1dff\u3040-\ud7ff]/;
+/** Cyrillic, Hebrew, Arabic, Indic, Thai, kana, Chinese, Hangul, and Greek other than "β-". */
+const NON_LATIN_TEXT = /[\u0400-\u1dff\u3040-\ud7ff]|[\u0370-\u03ff]{2}/;
 /** Longer than "PEG" and "EDTA", which lists in other scripts keep in Latin letters. */
 const LATIN_WORD = /[a-z]{5}/i;
-const MIN_UNREADABLE_SHARE = 1 / 4;
+const TRANSLATION_MARK = /[([/]/;
+const MIN_RECOGNIZED_SHARE = 1 / 3;
+const MIN_WORD_LENGTH = 2;
 
-function hasUnsupportedScript(ingredients: string[]): boolean {
-  const unreadableEntries = ingredients.filter(
-    (entry) => NON_LATIN_LETTER.test(entry) && !LATIN_WORD.test(entry),
+/** One such entry can be the product's active, so one is enough. */
+function isUntranslated(entry: string): boolean {
+  return NON_LATIN_TEXT.test(entry) && !(LATIN_WORD.test(entry) && TRANSLATION_MARK.test(entry));
+}
+
+function hasKnownWord(entry: string): boolean {
+  return splitWords(entry).some(
+    (word) => word.length >= MIN_WORD_LENGTH && /[a-z]/.test(word) && isKnownWord(word),
   );
-  return unreadableEntries.length >= MIN_UNREADABLE_SHARE * ingredients.length;
+}
+
+/** Returns true for text such as a web address, a note or a list in an unsupported language. */
+function isUnrecognized({ ingredients, confirmedSpellings }: SpellingInput): boolean {
+  const recognizedEntries = ingredients.filter(
+    (entry) =>
+      hasKnownWord(entry) ||
+      findEntryAliases(entry).length > 0 ||
+      confirmedSpellings?.includes(entry),
+  );
+  return recognizedEntries.length < MIN_RECOGNIZED_SHARE * ingredients.length;
 }
 
 /** Returns why the absence of a warning says nothing about `product`, or null when it does. */
 export function getUncheckedReason(product: SpellingInput): UncheckedReason | null {
   if (product.ingredients.length === 0) return 'noIngredients';
-  if (hasUnsupportedScript(product.ingredients)) return 'unsupportedScript';
-  return findSpellingSuggestions(product).length > 0 ? 'unansweredSuggestion' : null;
+  if (product.ingredients.some(isUntranslated)) return 'unsupportedScript';
+  if (findSpellingSuggestions(product).length > 0) return 'unansweredSuggestion';
+  return isUnrecognized(product) ? 'unsupportedScript' : null;
 }

@@ -2,6 +2,7 @@ import { removeUnmatchedBrackets } from './parsing/brackets';
 import { cleanText, collapseSpaces, removeNumbering } from './parsing/cleanText';
 import { condenseHighlights } from './parsing/condenseHighlights';
 import { findListSections } from './parsing/findListSections';
+import { resolveSeries } from './parsing/resolveSeries';
 import { splitEntries } from './parsing/splitEntries';
 
 /** Returns the entries of a pasted or typed ingredient list, in order and as written. */
@@ -13,5 +14,5 @@ export function parseIngredientList(text: string): string[] {
   for (const section of findListSections(labelText)) {
     for (const entry of splitEntries(section)) entries.push(entry);
   }
-  return entries;
+  return resolveSeries(entries);
 }

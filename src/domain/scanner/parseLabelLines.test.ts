@@ -113,6 +113,8 @@ describe('correction', () => {
     ['CAPRYLICICAPRIC TRIGLYCERIDE', 'CAPRYLIC/CAPRIC TRIGLYCERIDE'],
     ['Jojoba Seed 0il', 'Jojoba Seed Oil'],
     ['Cl 77891', 'CI 77891'],
+    ['Codium Fragile Extrac!', 'Codium Fragile Extract'],
+    ['Phytospingosine', 'Phytosphingosine'],
   ])('corrects %j', (rawText, expectedName) => {
     expect(parseNames(`Ingredients: ${rawText}`)).toEqual([expectedName]);
   });
@@ -131,6 +133,15 @@ describe('correction', () => {
     'Panthenyl Ethyl Ether',
     'Oleth-10',
     'Clover Extract',
+    'Chelidonium Majus Extract',
+    'Codium Fragile Extract',
+    'Cola Acuminata Seed Extract',
+    'Aster Extract',
+    'Hexadecane',
+    'Saccharin',
+    'Sodium Prolinate',
+    'Potassium Alum',
+    'Trimethoxycaprylylsilane',
   ])('leaves the real name %j unchanged', (name) => {
     expect(parseNames(`Ingredients: ${name}`)).toEqual([name]);
   });

@@ -1,8 +1,8 @@
+import { extractActiveNames } from '../ingredients/matching/extractActiveNames';
 import { parseIngredientList } from '../ingredients/parseIngredientList';
 import { cleanText } from '../ingredients/parsing/cleanText';
 import { MAX_INGREDIENTS_TEXT_LENGTH } from '../products/product';
 import { correctName } from './correctName';
-import { extractActiveNames } from './extractActiveNames';
 import { findListBlocks } from './findListBlocks';
 import { repairLines, trimLine } from './repairLines';
 

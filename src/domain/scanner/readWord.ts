@@ -1,22 +1,28 @@
 import { distance } from 'fastest-levenshtein';
 
+import { ALIASES } from '../ingredients/matching/aliases';
 import { correctWord } from '../ingredients/spelling/correctWord';
-import { ACTIVE_WORDS, isKnownWord, VOCABULARY } from '../ingredients/spelling/vocabulary';
+import { separateWords } from '../ingredients/spelling/separateWords';
+import { isKnownWord, MAX_WORD_LENGTH, VOCABULARY } from '../ingredients/spelling/vocabulary';
 
-const MIN_PART_LENGTH = 3;
-const MAX_WORD_LENGTH = 45;
-/** What OCR makes of the slash in "Caprylic/Capric". */
-const MISREAD_SLASH = /^[iljy1]/;
+const MIN_WORD_LENGTH = 3;
+const MAX_MISREAD_SHARE = 0.5;
 /** Latin, plural and chemical endings. Real words differ in them: "annuus" and "annuum". */
 const WORD_ENDING = /(?:us|um|is|ae?|es?|s|ed|en|yl|ol|al|ic|ine?|[aio][dnt]es?)$/;
-const MIN_LENGTH_FOR_ANY_EDIT = 9;
-const MIN_LENGTH_FOR_TWO_EDITS = 12;
+const MIN_LENGTH_FOR_LOST_LETTER = 5;
+const MIN_DISTINCTIVE_LENGTH = 7;
+/** The words that identify an active. Short and later words, such as "acetate", are generic. */
+const DISTINCTIVE_WORDS = new Set(
+  ALIASES.map(({ words }) => words[0] ?? '').filter(
+    (word) => word.length >= MIN_DISTINCTIVE_LENGTH,
+  ),
+);
 
 /** Maps the characters that OCR confuses to one of them, so that misreadings compare equal. */
 function foldGlyphs(word: string): string {
   return word
     .replace(/rn/g, 'm')
-    .replace(/[i1!|tjf]/g, 'l')
+    .replace(/[i1!|tf]/g, 'l')
     .replace(/[0d]/g, 'o')
     .replace(/[eg]/g, 'c')
     .replace(/5/g, 's');
@@ -34,7 +40,9 @@ let wordsByGlyphs: Map<string, string> | undefined;
 function findWordByGlyphs(word: string): string | undefined {
   wordsByGlyphs ??= indexByGlyphs();
   // A final "l" is thin and often lost, as in "Ethy".
-  return wordsByGlyphs.get(foldGlyphs(word.replace(/y$/, 'yl')));
+  const knownWord = wordsByGlyphs.get(foldGlyphs(word.replace(/y$/, 'yl')));
+  if (knownWord === undefined) return undefined;
+  return distance(word, knownWord) <= MAX_MISREAD_SHARE * knownWord.length ? knownWord : undefined;
 }
 
 function isInflection(word: string, knownWord: string): boolean {
@@ -43,37 +51,36 @@ function isInflection(word: string, knownWord: string): boolean {
   return stem !== word && knownWord.startsWith(stem) && knownEnding.replace(WORD_ENDING, '') === '';
 }
 
+/** Returns true when `word` is `knownWord` without one letter other than its last. */
+function hasLostLetter(word: string, knownWord: string): boolean {
+  const [glyphs, knownGlyphs] = [foldGlyphs(word), foldGlyphs(knownWord)];
+  return (
+    word.length >= MIN_LENGTH_FOR_LOST_LETTER &&
+    glyphs.length < knownGlyphs.length &&
+    distance(glyphs, knownGlyphs) === 1 &&
+    !knownGlyphs.startsWith(glyphs)
+  );
+}
+
+/** Allows one edit besides look-alike characters, and any near match for an acid's name. */
+function isMisreadActive(word: string, knownWord: string): boolean {
+  if (!DISTINCTIVE_WORDS.has(knownWord)) return false;
+  return knownWord.endsWith('ic') || distance(foldGlyphs(word), foldGlyphs(knownWord)) <= 1;
+}
+
 /**
- * Returns the nearest known word unless `word` is more likely a real one that the vocabulary lacks.
- * An active's name gets more tolerance, because a missed active is a missed warning.
+ * Real words are often one edit apart ("hexadecane", "hexadecene"), so only a lost letter is
+ * restored. An active's name gets more tolerance, because a missed active is a missed warning.
  */
 function findNearWord(word: string, nextWord?: string): string | undefined {
   const nearWord = correctWord(word.replace(/!/g, 'l'), nextWord);
   if (nearWord === undefined || isInflection(word, nearWord)) return undefined;
-  if (ACTIVE_WORDS.has(nearWord)) return nearWord;
-  // Short real words are often one letter apart ("clover", "clove"), so only a lost letter counts.
-  if (word.length < MIN_LENGTH_FOR_ANY_EDIT && word.length >= nearWord.length) return undefined;
-  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-  return distance(foldGlyphs(word), foldGlyphs(nearWord)) <= maxDistance ? nearWord : undefined;
-}
-
-/** Returns `word` as two known words when OCR lost the space or slash between them. */
-function separateWords(word: string): string | undefined {
-  for (let index = word.length - MIN_PART_LENGTH; index > MIN_PART_LENGTH; index -= 1) {
-    const firstWord = word.slice(0, index);
-    if (!VOCABULARY.has(firstWord)) continue;
-    const rest = word.slice(index);
-    if (VOCABULARY.has(rest)) return `${firstWord} ${rest}`;
-    if (MISREAD_SLASH.test(rest) && VOCABULARY.has(rest.slice(1))) {
-      return `${firstWord}/${rest.slice(1)}`;
-    }
-  }
-  return undefined;
+  return isMisreadActive(word, nearWord) || hasLostLetter(word, nearWord) ? nearWord : undefined;
 }
 
 /** Returns the known spelling of the lower-case OCR `word`, or undefined when it is near none. */
 export function readWord(word: string, nextWord?: string): string | undefined {
   if (isKnownWord(word)) return word;
-  if (word.length < MIN_PART_LENGTH || word.length > MAX_WORD_LENGTH) return undefined;
+  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) return undefined;
   return findWordByGlyphs(word) ?? findNearWord(word, nextWord) ?? separateWords(word);
 }

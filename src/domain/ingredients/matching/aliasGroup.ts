@@ -8,7 +8,8 @@ import type { ActiveKey } from '../activeKey';
 type AliasKind = 'chemical' | 'medicine' | 'everyday';
 
 /** What must hold for a listed name to count. Without a condition it counts at any position. */
-type AliasCondition = 'topTen' | 'topFive' | 'typedList' | 'sunProtection' | 'scrubProduct';
+export type AliasCondition =
+  'topTen' | 'topSeven' | 'topFive' | 'typedList' | 'sunProtection' | 'scrubProduct';
 
 /** Names that share their active keys and their matching rules. */
 export interface AliasGroup {

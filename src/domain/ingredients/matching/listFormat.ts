@@ -2,6 +2,7 @@ import { hasPercentage } from './hasPercentage';
 
 export const MAX_SHORT_LIST_LENGTH = 6;
 const MAX_TYPED_LIST_LENGTH = 15;
+const MIN_ONE_WORD_SHARE = 2 / 3;
 /** Nobody types these when noting a product's actives. */
 const PRINTED_ONLY_NAME = /\b(?:aqua|parfum|fragrance|phenoxyethanol|edta)\b/i;
 const PRESERVATIVE_BHT = /\bbht\b/i;
@@ -10,16 +11,22 @@ const MIN_SORTED_SHARE = 0.85;
 const MIN_EXCIPIENT_COUNT = 4;
 const MIN_SORTED_RUN_LENGTH = 8;
 
+/** Returns true for mostly one-word entries in lower case, such as "aloe, oat, honey, bha". */
+function isLowerCaseWords(ingredients: string[]): boolean {
+  const wordCount = ingredients.filter((entry) => /^[a-z]+$/.test(entry)).length;
+  return wordCount >= MIN_ONE_WORD_SHARE * ingredients.length;
+}
+
 /** Returns true for a list of actives that a person typed, in which position means nothing. */
 export function isTypedList(ingredients: string[], activeEntryCount: number): boolean {
   if (ingredients.length > MAX_TYPED_LIST_LENGTH) return false;
   const text = ingredients.join();
   if (PRESERVATIVE_BHT.test(text)) return false;
   const isMostlyActives = activeEntryCount * 2 >= ingredients.length;
-  const isShort = ingredients.length <= MAX_SHORT_LIST_LENGTH;
+  const isInformal = ingredients.length <= MAX_SHORT_LIST_LENGTH || isLowerCaseWords(ingredients);
   return (
     isMostlyActives ||
-    (isShort && !PRINTED_ONLY_NAME.test(text) && !isAlphabeticalDrugList(ingredients))
+    (isInformal && !PRINTED_ONLY_NAME.test(text) && !isAlphabeticalDrugList(ingredients))
   );
 }
 

@@ -6,7 +6,12 @@ const TRADEMARK = /[™℠]/g;
 /** Returns the Latin words and the numbers of `text`, in lower case and without accents. */
 export function splitWords(text: string): string[] {
   const plainText = NON_ASCII.test(text)
-    ? text.replace(TRADEMARK, ' ').normalize('NFKD').replace(ACCENT, '')
+    ? text
+        .replace(TRADEMARK, ' ')
+        .replace(/α/g, ' alpha ')
+        .replace(/β/g, ' beta ')
+        .normalize('NFKD')
+        .replace(ACCENT, '')
     : text;
   return plainText.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }

@@ -1,6 +1,7 @@
-import { findEntryAliases, isWholeEntry } from '../matching/findEntryAliases';
-import { BRACKET_GROUP } from './brackets';
-import { countProseWords, LIST_END, LIST_HEADING, PROSE_WORD } from './labelPhrases';
+import { BRACKET_GROUP, removeUnmatchedBrackets } from './brackets';
+import { condensePreamble } from './condensePreamble';
+import { findListWithoutHeading, WATER_AS_FIRST_ENTRY } from './findListWithoutHeading';
+import { countProseWords, LIST_END, LIST_HEADING } from './labelPhrases';
 
 /** `\b` knows only ASCII letters. */
 const WORD_START = '(?:\\b(?=[a-z])|(?=[\\u0400-\\ud7ff]))';
@@ -12,53 +13,39 @@ const BOUNDARY = new RegExp(
 
 /** These headings continue a list, so the text before them is its first part. */
 const CONTINUATION_HEADING = /^(?:inactive|other|non|may)/i;
-const WATER_AS_FIRST_ENTRY = /(?:\n|\. )(?=(?:Aqua|AQUA|Water|WATER) ?[,;/(•·])/;
-const SEPARATORS_PER_PROSE_WORD = 3;
-const MIN_COMMA_COUNT_WITHOUT_HEADING = 6;
+const MIN_DESCRIPTION_PROSE_WORD_COUNT = 2;
 
-/** Tells a list that precedes a heading from a product name or a description. */
-function isListText(text: string): boolean {
-  const separatorCount = text.split(/[,;•·%]/).length - 1;
-  if (separatorCount > SEPARATORS_PER_PROSE_WORD * countProseWords(text)) return true;
-  return text
-    .split('\n')
-    .some((line) => findEntryAliases(line).some((alias) => isWholeEntry(alias, line)));
-}
-
-/** Returns the list that follows directions or a warning without a heading, or "". */
-function findListWithoutHeading(skippedText: string): string {
-  const waterIndex = skippedText.search(WATER_AS_FIRST_ENTRY);
-  if (waterIndex >= 0) return skippedText.slice(waterIndex);
-  const lines = skippedText.split('\n');
-  const firstIndex = lines.findIndex(
-    (line, index) =>
-      lines[index - 1]?.endsWith(':') === false &&
-      line.split(',').length > MIN_COMMA_COUNT_WITHOUT_HEADING &&
-      !PROSE_WORD.test(line),
-  );
-  return firstIndex < 0 ? '' : lines.slice(firstIndex).join('\n');
-}
-
-function getListText(section: string, isInsideList: boolean): string {
-  return isInsideList ? section : findListWithoutHeading(section);
+/** Reads the start of a text, where a description can precede the list with no heading between. */
+function readOpening(text: string, nextHeading?: string): string {
+  if (nextHeading !== undefined && !CONTINUATION_HEADING.test(nextHeading)) {
+    return condensePreamble(text);
+  }
+  const listIndex = text.search(WATER_AS_FIRST_ENTRY);
+  if (listIndex < 0) return text;
+  const preamble = text.slice(0, listIndex);
+  if (countProseWords(preamble) < MIN_DESCRIPTION_PROSE_WORD_COUNT) return text;
+  const list = text.slice(listIndex + 1);
+  return removeUnmatchedBrackets(`${condensePreamble(preamble)};${list}`);
 }
 
 /** Returns the parts of `text` that list ingredients, without their headings. */
 export function findListSections(text: string): string[] {
   const sections: string[] = [];
   let startIndex = 0;
-  let isInsideList = true;
+  let isAfterHeading = false;
+  const readSection = (endIndex: number, nextHeading?: string): string => {
+    const section = text.slice(startIndex, endIndex);
+    if (startIndex === 0) return readOpening(section, nextHeading);
+    return isAfterHeading ? section : findListWithoutHeading(section);
+  };
 
   for (let boundary = BOUNDARY.exec(text); boundary; boundary = BOUNDARY.exec(text)) {
     const heading = boundary[1];
     if (heading === undefined && boundary[2] === undefined) continue;
-    const section = text.slice(startIndex, boundary.index);
-    const isPreamble =
-      startIndex === 0 && heading !== undefined && !CONTINUATION_HEADING.test(heading);
-    if (!isPreamble || isListText(section)) sections.push(getListText(section, isInsideList));
+    sections.push(readSection(boundary.index, heading));
     startIndex = boundary.index + boundary[0].length;
-    isInsideList = heading !== undefined;
+    isAfterHeading = heading !== undefined;
   }
-  sections.push(getListText(text.slice(startIndex), isInsideList));
+  sections.push(readSection(text.length));
   return sections.filter(Boolean);
 }

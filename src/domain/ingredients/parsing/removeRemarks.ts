@@ -26,5 +26,7 @@ function removeProse(match: string, sentence?: string): string {
 /** Removes a drug's purpose, footnotes, and sentences such as "Pair it with our retinol serum". */
 export function removeRemarks(section: string): string {
   const text = section.includes('%') ? section.replace(DRUG_PURPOSE, '$1;') : section;
-  return /\.\s/.test(text) ? text.replace(FOOTNOTE, '').replace(LATER_SENTENCE, removeProse) : text;
+  // Text with no list separator is a typed description, and each of its sentences can name actives.
+  if (!/\.\s/.test(text) || !/[,;•·]/.test(text)) return text;
+  return text.replace(FOOTNOTE, '').replace(LATER_SENTENCE, removeProse);
 }

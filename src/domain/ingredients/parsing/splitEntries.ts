@@ -1,6 +1,6 @@
 import { isKnownWord } from '../spelling/vocabulary';
 import { BRACKET_GROUP } from './brackets';
-import { ABBREVIATION, NAME_PREFIX_WORD, NAME_SUFFIX_WORD } from './labelPhrases';
+import { ABBREVIATION, HEADING_WORD, NAME_PREFIX_WORD, NAME_SUFFIX_WORD } from './labelPhrases';
 import { removeRemarks } from './removeRemarks';
 
 const AMOUNT = '\\d ?(?:%|ppm)';
@@ -14,7 +14,7 @@ const SEPARATORS = [
   ' (?:[-–—+*&]|and)(?= )',
   ' (?<=denat\\. )(?=[a-z])',
   // Drug labels print "Avobenzone 3% Octisalate 5%" with no punctuation.
-  ` (?<=[a-z\\d)] \\(?[\\d.]{0,6}${AMOUNT}\\)? )(?=[a-z\\d][^%;]{0,80}?${AMOUNT})`,
+  ` (?<=[a-z\\d)] \\(?[\\d.]{0,6}${AMOUNT}\\)? )(?=[a-z\\d][^%;,]{0,80}?${AMOUNT})`,
 ];
 const TOKEN = new RegExp(`${BRACKET_GROUP}|(${SEPARATORS.join('|')})`, 'gi');
 
@@ -32,8 +32,10 @@ const BREAK_INSIDE_NAME = new RegExp(
 /** A blank line, a bullet or a preceding percentage. */
 const BREAK_BETWEEN_ENTRIES = /\n(?:\n+|(?=[-–*])|(?<=%\)?\n))/g;
 
-const TRIMMED_ENTRY = /^(?!and )[a-z].*[a-z\d)]$/i;
-const LEADING_NOISE = /^(?:[ .:*+&/–—-]|and )+/i;
+/** A heading word remains when it follows another word, as in "Ingredients Ingredients". */
+const LEADING_WORD = `and |${HEADING_WORD}(?![a-z])`;
+const TRIMMED_ENTRY = new RegExp(`^(?!${LEADING_WORD})[a-z].*[a-z\\d)]$`, 'i');
+const LEADING_NOISE = new RegExp(`^(?:[ .:*+&/–—-]|${LEADING_WORD})+`, 'i');
 const TRAILING_NOISE = ' .:+&/–—-';
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 

@@ -72,5 +72,7 @@ ethane butane propane nitrogen ferment filtrate lysate lactobacillus lactococcus
 bacillus saccharomyces galactomyces leuconostoc aspergillus alteromonas pseudoalteromonas thermus
 thermophillus vitreoscilla pichia yeast faex salt salts sal maris sea thermal spring mud silt snail
 secretion honey mel propolis royal jelly milk pearl red blue yellow green violet black white lake
-free like alternative without oleth
+free like alternative without oleth parabens sulfates phthalates silicones dyes picolinamide rutinyl
+peptidase sterol phytosterol glycoside glycosyl batyl chimyl polyimide palmoyl siloxanetriol
+thermophilus peroxidase ethoxylated citronellal citronellyl glycolipid polyglycolic sulfurated malachite kojyl
 carmine alpha beta gamma delta omega coco retinyl retinoyl ascorbyl tocopheryl`;

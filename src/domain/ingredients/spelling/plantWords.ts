@@ -13,6 +13,8 @@ oat oatmeal olive onion orange orchid palm papaya patchouli pea peach pear peony
 pineapple plankton plum pomegranate potato primrose pumpkin quinoa radish rapeseed raspberry rice
 rose rosehip rosemary safflower sage sandalwood sesame shea soy soybean spearmint strawberry sugar
 cane sunflower sweet tangerine tapioca thyme tomato turmeric walnut watermelon wheat wild willow
+cornflower cedarwood rosewood seedcake willowherb elderflower elderberry passionflower stevia cica
+bakuchi cerasoides sugarcane cottonseed wheatgerm
 witch buckthorn geranium konjac babchi bearberry kakadu acacia acer achillea acmella actinidia acuta
 adansonia aesculus aestivum agave alba albiflora album alchemilla alpinum alternifolia althaea amara
 amygdalus ananas ananassa angelica angustifolia annua annuus anthemis arabica arachis arbutus

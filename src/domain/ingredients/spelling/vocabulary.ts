@@ -24,7 +24,7 @@ const SYSTEMATIC_WORDS = [
     ethylhexano isononano neopentano heptano octano distear tristear diisostear dilinole dicapryl`,
     'ate ic',
   ),
-  ...combineWords('coc benz oliv dipalmit', 'oyl'),
+  ...combineWords('coc benz oliv dipalmit salicyl nicotin', 'oyl'),
 ];
 
 /** The words in the names of actives. */
@@ -41,7 +41,7 @@ export const VOCABULARY = new Set([
 const CHEMICAL_PREFIX =
   /^(?:mono|di|tri|tetra|penta|hexa|hepta|octa|poly|sesqui|iso|cyclo|amino|sulfo|thio|coco|(?:de)?hydro(?:xy)?|m?ethoxy)/;
 const MIN_STEM_LENGTH = 4;
-const MAX_WORD_LENGTH = 45;
+export const MAX_WORD_LENGTH = 45;
 
 /** Returns the length of a leading prefix such as "di" or substituent such as "hexyl", or 0. */
 function getPrefixLength(word: string): number {
