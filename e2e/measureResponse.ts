@@ -15,11 +15,15 @@ export async function measureResponse(
   await page.waitForTimeout(SETTLE_TIMEOUT_MS);
   const measurement = await page.evaluateHandle(
     (text) => ({
-      duration: new Promise<number>((resolve) => {
+      duration: new Promise<number>((resolve, reject) => {
+        const listeners = new AbortController();
         const startTiming = () => {
+          listeners.abort();
           const startTime = performance.now();
           const { port1, port2 } = new MessageChannel();
           port1.onmessage = () => {
+            if (performance.now() - startTime > 20_000)
+              return reject(new Error(`"${text}" did not appear.`));
             if (!document.body.textContent.includes(text)) return port2.postMessage(null);
             document.body.getBoundingClientRect();
             resolve(performance.now() - startTime);
@@ -27,7 +31,7 @@ export async function measureResponse(
           port2.postMessage(null);
         };
         for (const type of ['click', 'input'])
-          window.addEventListener(type, startTiming, { capture: true, once: true });
+          window.addEventListener(type, startTiming, { capture: true, signal: listeners.signal });
       }),
     }),
     expectedText,

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { openApp, openTab, pressButton } from '../app';
 import { fillProductForm, openNewProductForm } from '../products';
@@ -22,20 +22,34 @@ async function openFilledForm(
   await fillProductForm(page, name, ingredients);
 }
 
-export const productStates: ScreenState[] = [
-  { name: 'products-empty', open: (page) => openProducts(page) },
-  { name: 'products-list', open: (page) => openProducts(page, PRO_SAMPLE) },
-  { name: 'products-long-names', open: (page) => openProducts(page, ['Load the longest names']) },
+const STATE_DEFINITIONS = [
+  { name: 'products-empty', expectedText: 'No products yet', open: (page) => openProducts(page) },
+  {
+    name: 'products-list',
+    expectedText: 'Clear Gel Wash',
+    open: (page) => openProducts(page, PRO_SAMPLE),
+  },
+  {
+    name: 'products-long-names',
+    expectedText: 'Clear Gel Wash Intensive',
+    open: (page) => openProducts(page, ['Load the longest names']),
+  },
   {
     name: 'products-no-match',
+    expectedText: 'No products match',
     open: async (page) => {
       await openProducts(page, PRO_SAMPLE);
       await page.getByRole('searchbox').fill('snail');
     },
   },
-  { name: 'product-form-empty', open: (page) => openFilledForm(page, '', '') },
+  {
+    name: 'product-form-empty',
+    expectedText: 'Not checked yet',
+    open: (page) => openFilledForm(page, '', ''),
+  },
   {
     name: 'product-form-clash',
+    expectedText: 'Avoid with your',
     open: (page) =>
       openFilledForm(
         page,
@@ -45,6 +59,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-spelling',
+    expectedText: 'Did you mean Retinol?',
     open: async (page) => {
       await openFilledForm(page, 'Night Drops', 'Squalane, Retlnol, Ceramide NP');
       await page.getByRole('button', { name: /^Schedule/ }).scrollIntoViewIfNeeded();
@@ -52,6 +67,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-invalid',
+    expectedText: 'Give this product a name.',
     open: async (page) => {
       await openFilledForm(page, '', 'Aqua, '.repeat(4000));
       await pressButton(page, 'Save');
@@ -59,6 +75,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-save-failed',
+    expectedText: "Couldn't save",
     open: async (page) => {
       await openFilledForm(page, 'Rose Mist', 'Aqua, Glycerin', ['Make writes fail']);
       await pressButton(page, 'Save');
@@ -66,6 +83,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-category',
+    expectedText: 'Moisturizer',
     open: async (page) => {
       await openFilledForm(page, 'Rose Mist', '');
       await pressButton(page, /^Category/);
@@ -73,6 +91,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-discard',
+    expectedText: 'Discard your changes?',
     open: async (page) => {
       await openFilledForm(page, 'Rose Mist', '');
       await pressButton(page, 'Back');
@@ -80,6 +99,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-schedule',
+    expectedText: 'Lock schedule',
     open: async (page) => {
       await openProducts(page, PRO_SAMPLE);
       await pressButton(page, /^Sulfur Clay Mask/);
@@ -89,6 +109,7 @@ export const productStates: ScreenState[] = [
   },
   {
     name: 'product-form-delete',
+    expectedText: 'Delete this product?',
     open: async (page) => {
       await openProducts(page, ['Load the longest names']);
       await pressButton(page, /^Clear Gel Wash/);
@@ -96,3 +117,13 @@ export const productStates: ScreenState[] = [
     },
   },
 ];
+
+export const productStates: ScreenState[] = STATE_DEFINITIONS.map(
+  ({ name, open, expectedText }) => ({
+    name,
+    open: async (page) => {
+      await open(page);
+      await expect(page.getByText(expectedText).last()).toBeVisible();
+    },
+  }),
+);

@@ -6,8 +6,10 @@ import { Dialog } from '@/components/base/Dialog';
 interface DiscardGuard {
   /** Render this on the screen. */
   discardDialog: ReactElement;
-  /** Call this before navigating away after a save or a delete. */
+  /** Lets the next navigation away pass without the question. */
   allowLeaving: () => void;
+  /** Goes back without the question, after a save or a delete. */
+  closeScreen: () => void;
 }
 
 /** Asks before the back button, Android's back or the iOS swipe discards unsaved changes. */
@@ -28,10 +30,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     if (pendingAction) navigation.dispatch(pendingAction);
   }
 
+  function allowLeaving(): void {
+    isLeavingAllowed.current = true;
+  }
+
+  function closeScreen(): void {
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
-    },
+    allowLeaving,
+    closeScreen,
     discardDialog: (
       <Dialog
         isVisible={pendingAction !== null}

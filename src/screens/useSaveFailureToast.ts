@@ -1,4 +1,4 @@
-import { SAVE_FAILED_MESSAGE } from '@/components/state/ErrorBanner';
+import { SAVE_FAILED_MESSAGE } from '@/components/state/writeMessages';
 import { useToastStore } from '@/store/appContext';
 
 /** Returns the rejection handler for a control that saves at once, without a form to keep open. */

@@ -2,7 +2,7 @@ export interface ProductTint {
   body: string;
   cap: string;
   collar: string;
-  /** The thumbnail's ground in the light appearance. */
+  /** The thumbnail's background in the light appearance. */
   tile: string;
 }
 

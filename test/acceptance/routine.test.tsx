@@ -90,6 +90,12 @@ test('a warning banner also says that a product was not checked', async () => {
   expect(getButton(/1 Avoid · 1 not checked/)).toBeOnTheScreen();
 });
 
+test('a clear routine does not clear a week with an unchecked product', async () => {
+  await renderApp({ products: [plainSerum, { ...acid, ingredientsText: '' }] });
+
+  expect(screen.getByText('1 other product isn’t checked')).toBeOnTheScreen();
+});
+
 test('the tab moves to the evening when the app returns after 15:00', async () => {
   await renderApp({ products: [plainSerum] });
   await setAppState('background');

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII, SPACING } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay, type OverlayProps } from './Overlay';
 
-interface DialogProps extends OverlayProps {
+interface DialogProps extends Omit<OverlayProps, 'onShow'> {
   icon?: IconName;
   message?: string;
   /** Stacked from top to bottom, the main action first. */
@@ -29,6 +29,13 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** The keyboard shrinks the scroll view, and a dialog's input is its last child. */
+  function revealFocusedInput(): void {
+    if (Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <Overlay
       isVisible={isVisible}
@@ -38,6 +45,8 @@ export function Dialog({
     >
       <View style={styles.dialog}>
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={revealFocusedInput}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

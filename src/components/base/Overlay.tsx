@@ -16,6 +16,7 @@ export interface OverlayProps {
   isVisible: boolean;
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
   onClose: () => void;
+  onShow?: () => void;
   title: string;
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export interface OverlayProps {
 export function Overlay({
   isVisible,
   onClose,
+  onShow,
   title,
   style,
   children,
@@ -41,6 +43,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

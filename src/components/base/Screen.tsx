@@ -18,6 +18,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** True on a tab, where the tab bar covers the bottom inset. */
   isTab?: boolean;
+  /** True when the children include text inputs, other than in a dialog or sheet. */
+  hasInputs?: boolean;
 }
 
 /** Owns the safe areas, the keyboard and scrolling. */
@@ -28,10 +30,11 @@ export function Screen({
   background,
   isScrollable = true,
   isTab = false,
+  hasInputs = false,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { scrollViewRef, contentRef } = useFocusedInputScroll();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll(hasInputs);
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

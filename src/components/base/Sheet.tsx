@@ -28,6 +28,7 @@ export function Sheet(props: SheetProps): ReactElement {
     <Overlay
       isVisible={props.isVisible}
       onClose={props.onClose}
+      onShow={props.onShow}
       title={props.title}
       style={[styles.frame, { paddingTop: insets.top + SPACING.xxl }]}
     >

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING } from '@/theme/metrics';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/textStyles';
+import { FONT_NAME_BY_WEIGHT, MAX_FONT_SCALE } from '@/theme/textStyles';
 import { createThemedStyles, useTheme } from '@/theme/theme';
 
 import { Field, type FieldProps } from './Field';
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     backgroundColor: colors.surface,
     color: colors.textPrimary,
-    fontFamily: FONT_FAMILIES.regular,
+    fontFamily: FONT_NAME_BY_WEIGHT.regular,
     fontSize: 16,
   },
   multiline: { minHeight: 104, maxHeight: 180, lineHeight: 22, textAlignVertical: 'top' },

@@ -12,22 +12,22 @@ interface FocusedInputScroll {
  * Scrolls the focused input and its label to the top once the keyboard is open. iOS does not
  * scroll by itself when KeyboardAvoidingView shrinks the scroll view.
  */
-export function useFocusedInputScroll(): FocusedInputScroll {
+export function useFocusedInputScroll(isEnabled: boolean): FocusedInputScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
+    if (!isEnabled) return;
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       // The declared return type omits null, which it returns when no input has focus.
       const input = TextInput.State.currentlyFocusedInput() as View | null;
       if (!input || !contentRef.current) return;
-      // The callback does not run for an input outside this scroll view.
       input.measureLayout(contentRef.current, (_left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(0, top - 2 * SPACING.xxl) });
       });
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 
   return { scrollViewRef, contentRef };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/IconButton';
@@ -39,6 +39,12 @@ export function WaitStepper({ label, waitSec, onChange }: WaitStepperProps): Rea
     MAX_WAIT_SEC,
     ...WAIT_CHOICES_SEC.filter((choice) => choice > waitSec),
   );
+
+  function changeWait(newWaitSec: number): void {
+    onChange(newWaitSec);
+    AccessibilityInfo.announceForAccessibility(formatWait(newWaitSec));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -47,10 +53,9 @@ export function WaitStepper({ label, waitSec, onChange }: WaitStepperProps): Rea
         color="accent"
         fill="surfaceMuted"
         isDisabled={waitSec === 0}
-        onPress={() => onChange(shorterWaitSec)}
+        onPress={() => changeWait(shorterWaitSec)}
       />
       <AppText
-        aria-live="polite"
         variant="bodyStrong"
         align="center"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -64,7 +69,7 @@ export function WaitStepper({ label, waitSec, onChange }: WaitStepperProps): Rea
         color="accent"
         fill="surfaceMuted"
         isDisabled={waitSec === MAX_WAIT_SEC}
-        onPress={() => onChange(longerWaitSec)}
+        onPress={() => changeWait(longerWaitSec)}
       />
     </View>
   );

@@ -8,6 +8,6 @@ export const UNCHECKED_TAG = {
 
 export const UNCHECKED_MESSAGES: Record<UncheckedReason, string> = {
   noIngredients: 'Add its ingredients to have it checked.',
-  unsupportedScript: 'Dewlayer can’t read this script. Use the English (INCI) ingredient names.',
+  unreadableText: 'Dewlayer can’t read this list. Use the English (INCI) ingredient names.',
   unansweredSuggestion: 'A spelling question is waiting for your answer.',
 };

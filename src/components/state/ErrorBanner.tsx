@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { Banner } from '@/components/base/Banner';
 import { useAnnouncement } from '@/components/base/useAnnouncement';
 
-export const SAVE_FAILED_MESSAGE = "Couldn't save. Try again";
-
 export function ErrorBanner({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (

@@ -78,6 +78,7 @@ describe('names', () => {
 describe('look-alikes', () => {
   test.each([
     'Retinol-free',
+    '0% retinol',
     'Aqua. Warning: avoid AHA, retinol',
     'no retinol',
     'No retinol, AHA or BHA',

@@ -3,6 +3,7 @@ import { findSpellingSuggestions } from './findSpellingSuggestions';
 test.each([
   ['Retlnol', 'Retinol'],
   ['niacinimide', 'Niacinamide'],
+  ['benzol peroxide', 'Benzoyl peroxide'],
   ['retionl 0.3%', 'Retinol 0.3%'],
   ['RET1NOL', 'RETINOL'],
   ['salycilic acid', 'Salicylic acid'],

@@ -2,12 +2,12 @@ import { getUncheckedReason } from './getUncheckedReason';
 
 test.each([
   [[], 'noIngredients'],
-  [['정제수', '글리세린', 'PEG-100스테아레이트'], 'unsupportedScript'],
-  [['Вода', 'Ретинол'], 'unsupportedScript'],
-  [['Aqua', 'Glycerin', 'Mica', 'Talc', '레티놀'], 'unsupportedScript'],
-  [['Aqua', 'R\u0435tinol'], 'unsupportedScript'],
-  [['see box'], 'unsupportedScript'],
-  [['vesi', 'glyseroli', 'salisyylihappo'], 'unsupportedScript'],
+  [['정제수', '글리세린', 'PEG-100스테아레이트'], 'unreadableText'],
+  [['Вода', 'Ретинол'], 'unreadableText'],
+  [['Aqua', 'Glycerin', 'Mica', 'Talc', '레티놀'], 'unreadableText'],
+  [['Aqua', 'R\u0435tinol'], 'unreadableText'],
+  [['see box'], 'unreadableText'],
+  [['vesi', 'glyseroli', 'salisyylihappo'], 'unreadableText'],
   [['Aqua', 'β-Glucan'], null],
   [['Aqua', 'Retlnol'], 'unansweredSuggestion'],
   [['Aqua', 'Retinol'], null],

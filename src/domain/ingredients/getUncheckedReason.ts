@@ -3,8 +3,8 @@ import { findEntryAliases } from './matching/findEntryAliases';
 import { splitWords } from './matching/splitWords';
 import { isKnownWord } from './spelling/vocabulary';
 
-/** `unsupportedScript` also covers Latin text in which few words are ingredient names. */
-export type UncheckedReason = 'noIngredients' | 'unsupportedScript' | 'unansweredSuggestion';
+/** `unreadableText` is another script, or Latin text in which few words are ingredient names. */
+export type UncheckedReason = 'noIngredients' | 'unreadableText' | 'unansweredSuggestion';
 
 /** Cyrillic, Hebrew, Arabic, Indic, Thai, kana, Chinese, Hangul, and Greek other than "β-". */
 const NON_LATIN_TEXT = /[\u0400-\u1dff\u3040-\ud7ff]|[\u0370-\u03ff]{2}/;
@@ -39,7 +39,7 @@ function isUnrecognized({ ingredients, confirmedSpellings }: SpellingInput): boo
 /** Returns why the absence of a warning says nothing about `product`, or null when it does. */
 export function getUncheckedReason(product: SpellingInput): UncheckedReason | null {
   if (product.ingredients.length === 0) return 'noIngredients';
-  if (product.ingredients.some(isUntranslated)) return 'unsupportedScript';
+  if (product.ingredients.some(isUntranslated)) return 'unreadableText';
   if (findSpellingSuggestions(product).length > 0) return 'unansweredSuggestion';
-  return isUnrecognized(product) ? 'unsupportedScript' : null;
+  return isUnrecognized(product) ? 'unreadableText' : null;
 }

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 
 import { createProduct } from '../../../test/createProduct';
-import { createProductListArbitrary, withPermutation } from '../../../test/productArbitraries';
+import {
+  createProductListArbitrary,
+  createPermutationArbitrary,
+} from '../../../test/productArbitraries';
 import type { Product } from '../products/product';
 import { findInteractions } from './findInteractions';
 import { WARNING_RULES } from './interactionRules';
@@ -93,9 +96,12 @@ describe('adapalene', () => {
 
 test('findings do not depend on the order in which products were added', () => {
   fc.assert(
-    fc.property(withPermutation(createProductListArbitrary()), ([products, permutation]) => {
-      expect(findInteractions(permutation)).toEqual(findInteractions(products));
-    }),
+    fc.property(
+      createPermutationArbitrary(createProductListArbitrary()),
+      ([products, permutation]) => {
+        expect(findInteractions(permutation)).toEqual(findInteractions(products));
+      },
+    ),
   );
 });
 

@@ -87,6 +87,8 @@ export interface Product extends ProductRecord {
   /** After `activeOverrides`. */
   actives: ActiveKey[];
   traceActives: ActiveKey[];
+  /** Detected, but switched off by the user. */
+  ignoredActives: ActiveKey[];
 }
 
 export const ProductSummarySchema = v.pick(ProductRecordSchema, ['id', 'name', 'category']);

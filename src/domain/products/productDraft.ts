@@ -4,8 +4,8 @@ import { WEEKDAYS } from '../calendar/weekday';
 import { hasPrescriptionActive } from '../ingredients/hasPrescriptionActive';
 import { parseIngredientList } from '../ingredients/parseIngredientList';
 import { validateIngredientsText } from '../ingredients/validateIngredientsText';
-import { guessCategory, guessTexture } from './guessProductType';
-import { type ProductRecord, ProductRecordSchema } from './product';
+import { guessProductType } from './guessProductType';
+import { type Product, type ProductRecord, ProductRecordSchema } from './product';
 
 /** The state of the product form. */
 export interface ProductDraft {
@@ -37,22 +37,28 @@ export function createBlankRecord(id: string, time: Date): ProductRecord {
 
 /** Returns the record that the form shows: the user's changes over the guessed and stored values. */
 export function resolveDraft({ original, isNew, changes }: ProductDraft): ProductRecord {
-  const record = { ...original, ...changes };
-  if (isNew) {
-    record.category = changes.category ?? guessCategory(record.name);
-    record.texture = changes.texture ?? guessTexture(record.name, record.category);
-  }
-  const becamePrescription = isPrescription(record) && !isPrescription(original);
-  record.isScheduleLocked =
-    changes.isScheduleLocked ?? (original.isScheduleLocked || becamePrescription);
-  return record;
+  const label = parseLabel({ ...original, ...changes });
+  const becamePrescription =
+    hasPrescriptionActive(label) && !hasPrescriptionActive(parseLabel(original));
+  return {
+    ...original,
+    ...(isNew && guessProductType(label, changes.category)),
+    isScheduleLocked: original.isScheduleLocked || becamePrescription,
+    ...changes,
+  };
 }
 
-function isPrescription({ name, ingredientsText }: ProductRecord): boolean {
-  const ingredients = validateIngredientsText(ingredientsText)
-    ? []
-    : parseIngredientList(ingredientsText);
-  return hasPrescriptionActive({ name, ingredients });
+/** Text past the limits counts as an empty list. */
+function parseLabel({
+  name,
+  ingredientsText,
+}: ProductRecord): Pick<Product, 'name' | 'ingredients'> {
+  return {
+    name,
+    ingredients: validateIngredientsText(ingredientsText)
+      ? []
+      : parseIngredientList(ingredientsText),
+  };
 }
 
 export function hasDraftChanges({ original, changes }: ProductDraft): boolean {
@@ -62,14 +68,14 @@ export function hasDraftChanges({ original, changes }: ProductDraft): boolean {
   );
 }
 
-/** Tidies the name and brand of `record` and validates it. The ingredients stay as entered. */
+/** Normalizes the name and brand of `record` and validates it. The ingredients stay as entered. */
 export function validateProduct(
   record: ProductRecord,
 ): { record: ProductRecord } | { errors: ProductErrors } {
-  const brand = tidyLine(record.brand ?? '');
+  const brand = normalizeWhitespace(record.brand ?? '');
   const result = v.safeParse(ProductRecordSchema, {
     ...record,
-    name: tidyLine(record.name),
+    name: normalizeWhitespace(record.name),
     brand: brand === '' ? undefined : brand,
   });
   const ingredientsError = validateIngredientsText(record.ingredientsText);
@@ -83,6 +89,6 @@ export function validateProduct(
   return { errors };
 }
 
-function tidyLine(text: string): string {
+function normalizeWhitespace(text: string): string {
   return text.replace(/[\s\u200b]+/g, ' ').trim();
 }

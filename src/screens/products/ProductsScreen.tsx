@@ -11,12 +11,14 @@ import { Screen } from '@/components/base/Screen';
 import { MessageState } from '@/components/state/MessageState';
 import type { Product } from '@/domain/products/product';
 import { searchProducts } from '@/domain/products/searchProducts';
-import { useProductStore, useServices } from '@/store/appContext';
+import { sortProducts } from '@/domain/products/sortProducts';
+import { useProductStore } from '@/store/appContext';
+import { useFirstWeekday } from '@/store/useFirstWeekday';
 import { GUTTER, SPACING } from '@/theme/metrics';
 
 import { useAddProduct } from '../useAddProduct';
-import { ProductCard } from './ProductCard';
-import { NO_FILTER, PRODUCT_FILTERS, sortShelf } from './productFilters';
+import { ProductListItem } from './ProductListItem';
+import { NO_FILTER, PRODUCT_FILTERS } from './productFilters';
 import { SearchField } from './SearchField';
 
 export function ProductsScreen(): ReactElement {
@@ -54,11 +56,11 @@ export function ProductsScreen(): ReactElement {
 
 function ProductList({ products }: { products: Product[] }): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const [firstWeekday] = useState(useServices().device.getFirstWeekday);
+  const firstWeekday = useFirstWeekday();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredQuery = useDeferredValue(query);
-  const sortedProducts = useMemo(() => sortShelf(products), [products]);
+  const sortedProducts = useMemo(() => sortProducts(products), [products]);
   const visibleProducts = useMemo(
     () => searchProducts(sortedProducts.filter(filter.matches), deferredQuery),
     [deferredQuery, filter, sortedProducts],
@@ -69,7 +71,9 @@ function ProductList({ products }: { products: Product[] }): ReactElement {
     [navigation],
   );
   const renderProduct = useCallback<ListRenderItem<Product>>(
-    ({ item }) => <ProductCard product={item} firstWeekday={firstWeekday} onOpen={openProduct} />,
+    ({ item }) => (
+      <ProductListItem product={item} firstWeekday={firstWeekday} onOpen={openProduct} />
+    ),
     [firstWeekday, openProduct],
   );
 

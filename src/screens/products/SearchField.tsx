@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
 import { GUTTER, RADII, SPACING } from '@/theme/metrics';
-import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE } from '@/theme/textStyles';
+import { FONT_NAME_BY_WEIGHT, MAX_COMPACT_FONT_SCALE } from '@/theme/textStyles';
 import { createThemedStyles, useTheme } from '@/theme/theme';
 
 const LABEL = 'Search name, brand or ingredient';
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.textPrimary,
-    fontFamily: FONT_FAMILIES.regular,
+    fontFamily: FONT_NAME_BY_WEIGHT.regular,
     fontSize: 15,
   },
 }));

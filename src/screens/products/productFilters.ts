@@ -1,6 +1,5 @@
-import { CATEGORIES, type Product, type Slot } from '@/domain/products/product';
+import type { Product, Slot } from '@/domain/products/product';
 import { getProductSlots } from '@/domain/routine/getProductSlots';
-import { compareProductNames } from '@/domain/routine/compareProductNames';
 
 export interface ProductFilter {
   label: string;
@@ -22,11 +21,3 @@ export const PRODUCT_FILTERS: ProductFilter[] = [
   createSlotFilter('Evening', 'pm'),
   { label: 'Paused', matches: (product) => product.isPaused },
 ];
-
-/** Sorts by category, then by name. */
-export function sortShelf(products: readonly Product[]): Product[] {
-  return [...products].sort(
-    (a, b) =>
-      CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category) || compareProductNames(a, b),
-  );
-}

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Header } from '@/components/base/Header';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { SLOT_OPTIONS } from '@/components/domain/productLabels';
 import type { Slot } from '@/domain/products/product';
-import { useLargeText } from '@/theme/useLargeText';
-
-const NARROW_SCREEN_WIDTH = 370;
+import { useNarrowLayout } from '@/theme/useNarrowLayout';
 
 interface RoutineHeaderProps {
   title: string;
@@ -22,14 +19,13 @@ export function RoutineHeader({
   slot,
   onSlotChange,
 }: RoutineHeaderProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-  const isLargeText = useLargeText();
+  const isNarrow = useNarrowLayout();
   return (
     <Header
       title={title}
       subtitle={subtitle}
       subtitleColor="textOnSky"
-      isCompact={isNarrow || isLargeText}
+      isCompact={isNarrow}
       action={
         <SegmentedControl
           label="Time of day"

@@ -21,14 +21,14 @@ interface StepCardProps {
 
 export function StepCard({ step, stepNumber, tags, onPress }: StepCardProps): ReactElement {
   const { product, waitSec } = step;
-  const spokenParts = [
+  const labelParts = [
     `Step ${stepNumber}: ${product.name}`,
     formatProductType(product),
     ...tags.map(({ label }) => label),
     waitSec > 0 ? `then wait ${formatWait(waitSec)}` : 'no wait',
   ];
   return (
-    <Card variant="row" accessibilityLabel={spokenParts.join(', ')} onPress={onPress}>
+    <Card variant="row" accessibilityLabel={labelParts.join(', ')} onPress={onPress}>
       <AppText variant="bodyStrong" color="textSecondary" align="center" style={styles.number}>
         {stepNumber}
       </AppText>

@@ -13,7 +13,7 @@ import {
 } from '@/domain/calendar/localDate';
 import { WEEKDAY_NAMES } from '@/domain/calendar/weekday';
 import type { WeekWarning } from '@/domain/interactions/findWeekWarnings';
-import { useServices } from '@/store/appContext';
+import { useFirstWeekday } from '@/store/useFirstWeekday';
 import { MAX_COMPACT_FONT_SCALE } from '@/theme/textStyles';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -29,22 +29,22 @@ interface WeekRowProps {
 
 export function WeekRow({ today, selectedDate, warnings, onSelect }: WeekRowProps): ReactElement {
   const styles = useStyles();
-  const { device } = useServices();
+  const firstWeekday = useFirstWeekday();
   const days = useMemo(
     () =>
-      listWeekDates(today, device.getFirstWeekday()).map((date) => ({
+      listWeekDates(today, firstWeekday).map((date) => ({
         date,
         weekday: getWeekday(date),
         dayOfMonth: parseLocalDate(date).getDate(),
       })),
-    [device, today],
+    [firstWeekday, today],
   );
   return (
     <View role="radiogroup" aria-label="Day" style={styles.row}>
       {days.map(({ date, weekday, dayOfMonth }) => {
         const isSelected = date === selectedDate;
         const level = warnings.find((warning) => warning.weekday === weekday)?.level;
-        const spokenParts = [
+        const labelParts = [
           `${WEEKDAY_NAMES[weekday]} ${dayOfMonth}`,
           date === today && 'today',
           level && LEVEL_STYLES[level].label,
@@ -53,7 +53,7 @@ export function WeekRow({ today, selectedDate, warnings, onSelect }: WeekRowProp
           <Touchable
             key={date}
             role="radio"
-            aria-label={spokenParts.filter(Boolean).join(', ')}
+            aria-label={labelParts.filter(Boolean).join(', ')}
             aria-checked={isSelected}
             onPress={() => onSelect(date)}
             style={[styles.day, date === today && styles.today, isSelected && styles.selected]}

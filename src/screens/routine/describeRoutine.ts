@@ -53,15 +53,20 @@ export function describeRoutine(review: RoutineReview, today: LocalDate): Banner
     };
   }
 
-  const safeCount = countFindings('safe');
-  const clearMessage =
-    safeCount > 0
-      ? `${formatCount(safeCount, 'pair')} confirmed safe`
-      : 'None in the rest of your week either';
   return {
     tone: 'synergy',
     icon: 'checkmark-circle',
     title: `No conflicts ${routineTime}`,
-    message: otherWarningMessage ?? clearMessage,
+    message:
+      otherWarningMessage ??
+      describeClearRoutine(countFindings('safe'), review.otherUncheckedCount),
   };
+}
+
+function describeClearRoutine(safeCount: number, otherUncheckedCount: number): string {
+  if (otherUncheckedCount > 0)
+    return `${formatCount(otherUncheckedCount, 'other product isn’t', 'other products aren’t')} checked`;
+  return safeCount > 0
+    ? `${formatCount(safeCount, 'pair')} confirmed safe`
+    : 'Your whole week is clear';
 }

@@ -1,8 +1,7 @@
 import type { TagProps } from '@/components/base/Tag';
 import { LEVEL_STYLES } from '@/components/domain/levelStyles';
 import { UNCHECKED_TAG } from '@/components/domain/uncheckedLabels';
-import type { Product } from '@/domain/products/product';
-import { isEveningOnly } from '@/domain/routine/isEveningOnly';
+import { isMovedToEvening } from '@/domain/routine/isEveningOnly';
 
 import { WARNING_LEVELS } from './describeRoutine';
 import type { RoutineReview } from './useRoutineReview';
@@ -35,15 +34,11 @@ export function listStepTags({
     }
   }
 
-  for (const { id } of routineProducts.filter(wasMovedToEvening)) {
+  for (const { id } of routineProducts.filter(isMovedToEvening)) {
     tagsById.get(id)?.push({ label: 'Evenings only', tone: 'caution', icon: 'moon' });
   }
   for (const { id } of uncheckedProducts) tagsById.get(id)?.push(UNCHECKED_TAG);
   return tagsById;
-}
-
-function wasMovedToEvening(product: Product): boolean {
-  return product.usage !== 'pm' && isEveningOnly(product);
 }
 
 function formatSteps(stepNumbers: number[]): string {

@@ -17,6 +17,8 @@ export interface RoutineReview {
   routineProducts: Product[];
   findings: Finding[];
   uncheckedProducts: Product[];
+  /** The unchecked products that are used only in other routines. */
+  otherUncheckedCount: number;
   weekWarnings: WeekWarning[];
   /** The next warning of the worst level among the other 13 routines. */
   otherWarning: WeekWarning | undefined;
@@ -25,9 +27,16 @@ export interface RoutineReview {
 export function useRoutineReview({ date, slot }: RoutineMoment): RoutineReview {
   const products = useProductStore((state) => state.products);
   const weekWarnings = useMemo(() => findWeekWarnings(products), [products]);
+  const allUncheckedProducts = useMemo(
+    () => products.filter((product) => !product.isPaused && getUncheckedReason(product) !== null),
+    [products],
+  );
   return useMemo(() => {
     const weekday = getWeekday(date);
     const routineProducts = selectRoutineProducts(products, { slot, weekday });
+    const uncheckedProducts = routineProducts.filter((product) =>
+      allUncheckedProducts.includes(product),
+    );
     const otherWarnings = listWeekdaysFrom(weekday)
       .flatMap((day) => weekWarnings.filter((warning) => warning.weekday === day))
       .filter((warning) => warning.weekday !== weekday || warning.slot !== slot);
@@ -36,9 +45,10 @@ export function useRoutineReview({ date, slot }: RoutineMoment): RoutineReview {
       slot,
       routineProducts,
       findings: findInteractions(routineProducts),
-      uncheckedProducts: routineProducts.filter((product) => getUncheckedReason(product) !== null),
+      uncheckedProducts,
+      otherUncheckedCount: allUncheckedProducts.length - uncheckedProducts.length,
       weekWarnings,
       otherWarning: otherWarnings.find(({ level }) => level === 'avoid') ?? otherWarnings[0],
     };
-  }, [date, products, slot, weekWarnings]);
+  }, [allUncheckedProducts, date, products, slot, weekWarnings]);
 }

@@ -3,7 +3,8 @@ import type { Alias } from './aliases';
 
 const CONTEXT_WORD_COUNT = 3;
 
-const NEGATION_BEFORE = /\b(?:no|non|not|without|sans|sin|sem|senza|ohne)$/;
+/** The lone zero is "0% retinol". */
+const NEGATION_BEFORE = /\b(?:no|non|not|without|sans|sin|sem|senza|ohne)$|^0$/;
 const NEGATION_AFTER = /^free\b(?! (?:acid|radicals?|from|of)\b)/;
 const COMPARISON_BEFORE =
   /\b(?:than|unlike|(?:alternative|answer|similar|compared) to|(?:works?|acts?) like)$/;

@@ -47,7 +47,7 @@ export const SYNERGY_RULES = defineRules('synergy', [
     a: 'retinoid',
     b: 'ceramide',
     evidence: 'study',
-    note: 'People on adapalene and benzoyl peroxide had less dryness when they used ceramides.',
+    note: 'Ceramides ease dryness. The study used adapalene with benzoyl peroxide.',
     advice: 'Use your moisturizer twice a day.',
   },
   {

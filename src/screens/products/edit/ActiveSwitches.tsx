@@ -17,9 +17,9 @@ interface ActiveSwitchesProps {
 
 /** One switch per detected active. A second press returns it to what was detected. */
 export function ActiveSwitches({ product, onChange }: ActiveSwitchesProps): ReactElement | null {
-  const { actives, traceActives, activeOverrides = {} } = product;
+  const { actives, traceActives, ignoredActives, activeOverrides = {} } = product;
   const keys = ACTIVE_KEYS.filter(
-    (key) => actives.includes(key) || traceActives.includes(key) || key in activeOverrides,
+    (key) => actives.includes(key) || traceActives.includes(key) || ignoredActives.includes(key),
   );
   if (keys.length === 0) return null;
 

@@ -10,7 +10,7 @@ import { needsPregnancyNote } from '@/domain/interactions/needsPregnancyNote';
 import { formatCount } from '@/domain/text/formatCount';
 
 import { ActiveSwitches } from './ActiveSwitches';
-import { ClashNotes } from './ClashNotes';
+import { ProductWarningList } from './ProductWarningList';
 import type { ProductSectionProps } from './ProductSectionProps';
 import { SpellingQuestions } from './SpellingQuestions';
 
@@ -24,20 +24,20 @@ export function IngredientPreview({ product, onChange }: ProductSectionProps): R
           ? 'Not checked yet. Paste or type the list to see its actives and any clash with your shelf.'
           : `${formatCount(ingredients.length, 'ingredient')} · ${formatCount(actives.length, 'active')} found`}
       </AppText>
+      <ProductWarningList product={product} />
+      <SpellingQuestions product={product} onChange={onChange} />
       <ActiveSwitches
         product={product}
         onChange={(activeOverrides) => onChange({ activeOverrides })}
       />
-      <SpellingQuestions product={product} onChange={onChange} />
-      {uncheckedReason === 'unsupportedScript' && (
+      {uncheckedReason === 'unreadableText' && (
         <Banner
           tone="caution"
           icon="help-circle"
           title="Not checked"
-          message={UNCHECKED_MESSAGES.unsupportedScript}
+          message={UNCHECKED_MESSAGES.unreadableText}
         />
       )}
-      <ClashNotes product={product} />
       {needsPregnancyNote(product) && (
         <Banner tone="safe" icon="information-circle" message={PREGNANCY_NOTE} />
       )}

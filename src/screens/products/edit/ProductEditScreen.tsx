@@ -7,7 +7,8 @@ import { Dialog } from '@/components/base/Dialog';
 import { Header } from '@/components/base/Header';
 import { Screen } from '@/components/base/Screen';
 import { TextField } from '@/components/base/TextField';
-import { ErrorBanner, SAVE_FAILED_MESSAGE } from '@/components/state/ErrorBanner';
+import { ErrorBanner } from '@/components/state/ErrorBanner';
+import { DELETE_FAILED_MESSAGE, SAVE_FAILED_MESSAGE } from '@/components/state/writeMessages';
 import { validateIngredientsText } from '@/domain/ingredients/validateIngredientsText';
 import {
   hasDraftChanges,
@@ -31,7 +32,7 @@ export function ProductEditScreen({
   const saveProduct = useProductStore((state) => state.saveProduct);
   const deleteProduct = useProductStore((state) => state.deleteProduct);
   const requirePro = useUpgradeStore((state) => state.requirePro);
-  const { discardDialog, allowLeaving } = useDiscardGuard(hasDraftChanges(draft));
+  const { discardDialog, closeScreen } = useDiscardGuard(hasDraftChanges(draft));
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -42,11 +43,6 @@ export function ProductEditScreen({
   const ingredientsError = validateIngredientsText(record.ingredientsText);
   const footerError =
     Object.keys(errors).length > 0 ? 'Check the fields marked in red' : writeError;
-
-  function closeForm(): void {
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
@@ -59,7 +55,7 @@ export function ProductEditScreen({
         ...validation.record,
         updatedAt: new Date().toISOString(),
       });
-      if (result === 'saved') closeForm();
+      if (result === 'saved') closeScreen();
       else requirePro('unlimitedProducts', () => void submitForm());
     } catch {
       setWriteError(SAVE_FAILED_MESSAGE);
@@ -69,7 +65,7 @@ export function ProductEditScreen({
 
   function confirmDelete(): void {
     setIsConfirmingDelete(false);
-    deleteProduct(record.id).then(closeForm, () => setWriteError('Couldn’t delete. Try again'));
+    deleteProduct(record.id).then(closeScreen, () => setWriteError(DELETE_FAILED_MESSAGE));
   }
 
   function changeIngredients(ingredientsText: string): void {
@@ -84,6 +80,7 @@ export function ProductEditScreen({
 
   return (
     <Screen
+      hasInputs
       header={
         <Header
           title={draft.isNew ? 'New product' : 'Edit product'}

@@ -13,7 +13,8 @@ import { WaitStepper } from '@/components/domain/WaitStepper';
 import { WeekdayPicker } from '@/components/domain/WeekdayPicker';
 import { formatWeekdays, WEEKDAYS } from '@/domain/calendar/weekday';
 import { formatWait } from '@/domain/routine/formatWait';
-import { useServices, useSettingsStore } from '@/store/appContext';
+import { useSettingsStore } from '@/store/appContext';
+import { useFirstWeekday } from '@/store/useFirstWeekday';
 import { SPACING } from '@/theme/metrics';
 
 import type { ProductSectionProps } from './ProductSectionProps';
@@ -34,7 +35,7 @@ export function ScheduleSection({
   onChange,
 }: ScheduleSectionProps): ReactElement {
   const { weekdays, isPaused, isScheduleLocked, waitSecOverride } = product;
-  const [firstWeekday] = useState(useServices().device.getFirstWeekday);
+  const firstWeekday = useFirstWeekday();
   const textureWaitSec = useSettingsStore(
     (state) => state.settings.waitSecByTexture[product.texture],
   );

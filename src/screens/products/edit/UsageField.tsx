@@ -5,7 +5,7 @@ import { Field } from '@/components/base/Field';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { SLOT_OPTIONS } from '@/components/domain/productLabels';
 import { isSunProtection } from '@/domain/ingredients/isSunProtection';
-import { isEveningOnly } from '@/domain/routine/isEveningOnly';
+import { isMovedToEvening } from '@/domain/routine/isEveningOnly';
 
 import type { ProductSectionProps } from './ProductSectionProps';
 
@@ -20,7 +20,7 @@ export function UsageField({ product, onChange }: ProductSectionProps): ReactEle
         value={product.usage}
         onChange={(usage) => onChange({ usage })}
       />
-      {product.usage !== 'pm' && isEveningOnly(product) && (
+      {isMovedToEvening(product) && (
         <Banner
           tone="caution"
           icon="moon"

@@ -38,7 +38,7 @@ export function CameraControls({
         aria-label="Take photo"
         disabled={isDisabled}
         onPress={() => onCapture()}
-        style={styles.shutterRing}
+        style={styles.captureButtonBorder}
       >
         <View style={styles.shutter} />
       </Touchable>
@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: SPACING.sm,
   },
   disabled: { opacity: 0.45 },
-  shutterRing: {
+  captureButtonBorder: {
     padding: SPACING.xs,
     borderWidth: 4,
     borderColor: colors.accent,

@@ -81,7 +81,7 @@ export function LabelCamera({
         )}
         {progressLabel ? (
           <View style={[StyleSheet.absoluteFill, styles.progress]}>
-            <Card>
+            <Card style={styles.progressCard}>
               <LoadingState label={progressLabel} />
             </Card>
           </View>
@@ -102,5 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   progress: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  // A definite width keeps Yoga from stretching the card to the viewfinder's height.
+  progressCard: { alignSelf: 'stretch', marginHorizontal: SPACING.xxxl },
   hint: { paddingVertical: SPACING.xs },
 }));

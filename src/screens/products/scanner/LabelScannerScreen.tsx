@@ -45,7 +45,7 @@ export function LabelScannerScreen({ navigation }: StackScreenProps<'LabelScanne
       onChange={setReview}
       onBack={() => navigation.goBack()}
       onRetake={() => setStep('capture')}
-      onScanMore={() => setStep('additionalCapture')}
+      onAdditionalCapture={() => setStep('additionalCapture')}
       onConfirm={() => navigation.popTo('ProductEdit', { scannedLabel }, { merge: true })}
     />
   );

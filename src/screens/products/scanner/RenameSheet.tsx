@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
@@ -13,6 +14,7 @@ interface RenameSheetProps {
 /** Every way of closing the sheet keeps the typed name. A blank name changes nothing. */
 export function RenameSheet({ initialName, onRename, onClose }: RenameSheetProps): ReactElement {
   const [text, setText] = useState(initialName);
+  const inputRef = useRef<TextInput>(null);
 
   function finishEditing(): void {
     onRename(text.trim() || initialName);
@@ -24,14 +26,16 @@ export function RenameSheet({ initialName, onRename, onClose }: RenameSheetProps
       isVisible
       title="Edit ingredient"
       onClose={finishEditing}
+      // On Android, autoFocus runs before the modal's window can open the keyboard.
+      onShow={() => inputRef.current?.focus()}
       footer={<Button label="Done" onPress={finishEditing} />}
     >
       <TextField
+        ref={inputRef}
         label="Name on the label"
         value={text}
         onChangeText={setText}
         onSubmitEditing={finishEditing}
-        autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

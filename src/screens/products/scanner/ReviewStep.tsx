@@ -23,7 +23,7 @@ interface ReviewStepProps {
   onChange: (review: ScanReview) => void;
   onBack: () => void;
   onRetake: () => void;
-  onScanMore: () => void;
+  onAdditionalCapture: () => void;
   onConfirm: () => void;
 }
 
@@ -32,7 +32,7 @@ export function ReviewStep({
   onChange,
   onBack,
   onRetake,
-  onScanMore,
+  onAdditionalCapture,
   onConfirm,
 }: ReviewStepProps): ReactElement {
   const { discardDialog, allowLeaving } = useDiscardGuard(true);
@@ -75,7 +75,7 @@ export function ReviewStep({
         variant="secondary"
         icon="camera-outline"
         label="Scan the rest of the label"
-        onPress={onScanMore}
+        onPress={onAdditionalCapture}
       />
       {editedItem && (
         <RenameSheet

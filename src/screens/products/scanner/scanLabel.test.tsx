@@ -4,7 +4,7 @@ import {
   CAPTURE_TIMEOUT_MS,
   RECOGNITION_TIMEOUT_MS,
   scanLabel,
-  type ScanResult,
+  type LabelScanOutcome,
 } from './scanLabel';
 
 let camera: FakeCamera;
@@ -18,7 +18,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-function startScan(): Promise<ScanResult> {
+function startScan(): Promise<LabelScanOutcome> {
   return scanLabel({
     services: { camera, textRecognizer },
     capture: camera.capturePhoto(),
@@ -26,7 +26,7 @@ function startScan(): Promise<ScanResult> {
   });
 }
 
-async function runScan(): Promise<ScanResult> {
+async function completeScan(): Promise<LabelScanOutcome> {
   const result = startScan();
   await jest.runAllTimersAsync();
   return result;
@@ -67,13 +67,13 @@ const FAILURE_CASES = [
 
 describe('scanLabel', () => {
   it('returns the ingredients in the photo', async () => {
-    expect(await runScan()).toMatchObject({
+    expect(await completeScan()).toMatchObject({
       label: { ingredients: [{ name: 'Aqua' }, { name: 'Niacinamide' }, { name: 'Glycerin' }] },
     });
   });
 
   it('deletes the photo after a successful scan', async () => {
-    await runScan();
+    await completeScan();
 
     expect(camera.photoUris).toEqual([]);
   });
@@ -92,19 +92,19 @@ describe('scanLabel', () => {
       throw new Error('The file does not exist.');
     };
 
-    expect(await runScan()).toHaveProperty('label');
+    expect(await completeScan()).toHaveProperty('label');
   });
 
   it.each(FAILURE_CASES)('returns $expectedFailure when $cause', async (failureCase) => {
     failureCase.setUp();
 
-    expect(await runScan()).toEqual({ failure: failureCase.expectedFailure });
+    expect(await completeScan()).toEqual({ failure: failureCase.expectedFailure });
   });
 
   it.each(FAILURE_CASES)('leaves no photo when $cause', async ({ setUp }) => {
     setUp();
 
-    await runScan();
+    await completeScan();
 
     expect(camera.photoUris).toEqual([]);
   });

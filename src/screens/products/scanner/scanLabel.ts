@@ -7,7 +7,7 @@ export const RECOGNITION_TIMEOUT_MS = 20_000;
 
 export type ParsedLabel = ReturnType<typeof parseLabelLines>;
 export type ScanFailure = 'cameraFailed' | 'recognitionTimedOut' | 'noIngredients' | 'tooMuchText';
-export type ScanResult = { label: ParsedLabel } | { failure: ScanFailure };
+export type LabelScanOutcome = { label: ParsedLabel } | { failure: ScanFailure };
 
 interface ScanOptions {
   services: Pick<Services, 'camera' | 'textRecognizer'>;
@@ -21,7 +21,7 @@ export async function scanLabel({
   services,
   capture,
   onCaptured,
-}: ScanOptions): Promise<ScanResult> {
+}: ScanOptions): Promise<LabelScanOutcome> {
   try {
     const photoUri = await withTimeout(capture, CAPTURE_TIMEOUT_MS);
     onCaptured(photoUri);
@@ -39,7 +39,7 @@ export async function scanLabel({
 async function readPhoto(
   textRecognizer: Services['textRecognizer'],
   photoUri: string,
-): Promise<ScanResult> {
+): Promise<LabelScanOutcome> {
   try {
     const lines = await withTimeout(textRecognizer.recognize(photoUri), RECOGNITION_TIMEOUT_MS);
     const label = parseLabelLines(lines);

@@ -3,7 +3,7 @@ import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useStat
 import type { CameraHandle } from '@/services/camera/CameraService';
 import { useServices } from '@/store/appContext';
 
-import { type ParsedLabel, type ScanFailure, scanLabel, type ScanResult } from './scanLabel';
+import { type ParsedLabel, type ScanFailure, scanLabel, type LabelScanOutcome } from './scanLabel';
 
 export const CAMERA_START_TIMEOUT_MS = 10_000;
 
@@ -27,9 +27,9 @@ export function useLabelCapture({ onScanned, onFailed }: CaptureCallbacks): Labe
   const services = useServices();
   const cameraRef = useRef<CameraHandle>(null);
   const [state, setState] = useState<CaptureState>({ status: 'starting' });
-  const [result, setResult] = useState<ScanResult | null>(null);
+  const [result, setResult] = useState<LabelScanOutcome | null>(null);
 
-  const reportResult = useEffectEvent((scanResult: ScanResult) =>
+  const reportResult = useEffectEvent((scanResult: LabelScanOutcome) =>
     'label' in scanResult ? onScanned(scanResult.label) : onFailed(scanResult.failure),
   );
   useEffect(() => {

@@ -3,27 +3,30 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Banner, type BannerProps } from '@/components/base/Banner';
 import { LEVEL_STYLES } from '@/components/domain/levelStyles';
-import { findProductClashes, type ProductClash } from '@/domain/interactions/findProductClashes';
+import {
+  findProductWarnings,
+  type ProductWarning,
+} from '@/domain/interactions/findProductWarnings';
 import type { Product } from '@/domain/products/product';
 import { formatCount } from '@/domain/text/formatCount';
 import { useProductStore } from '@/store/appContext';
 
-const MAX_NOTE_COUNT = 4;
+const MAX_WARNING_COUNT = 4;
 
-/** The worst clash of `product` with each of the user's other products. */
-export function ClashNotes({ product }: { product: Product }): ReactElement {
+/** The worst warning of `product` with each of the user's other products. */
+export function ProductWarningList({ product }: { product: Product }): ReactElement {
   const products = useProductStore((state) => state.products);
-  const clashes = findProductClashes(product, products)
+  const warnings = findProductWarnings(product, products)
     .filter(
-      ({ otherProduct }, index, allClashes) =>
-        allClashes.findIndex((clash) => clash.otherProduct === otherProduct) === index,
+      ({ otherProduct }, index, allWarnings) =>
+        allWarnings.findIndex((warning) => warning.otherProduct === otherProduct) === index,
     )
     .sort((a, b) => Number(b.sharesRoutine) - Number(a.sharesRoutine));
-  const hiddenCount = clashes.length - MAX_NOTE_COUNT;
+  const hiddenCount = warnings.length - MAX_WARNING_COUNT;
   return (
     <>
-      {clashes.slice(0, MAX_NOTE_COUNT).map((clash) => (
-        <Banner key={clash.otherProduct.id} {...describeClash(clash)} />
+      {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
+        <Banner key={warning.otherProduct.id} {...describeProductWarning(warning)} />
       ))}
       {hiddenCount > 0 && (
         <AppText variant="caption" color="textSecondary">
@@ -34,7 +37,11 @@ export function ClashNotes({ product }: { product: Product }): ReactElement {
   );
 }
 
-function describeClash({ rule, otherProduct, sharesRoutine }: ProductClash): BannerProps {
+function describeProductWarning({
+  rule,
+  otherProduct,
+  sharesRoutine,
+}: ProductWarning): BannerProps {
   const { label, icon } = LEVEL_STYLES[rule.level];
   const message = `${label} with your ${otherProduct.name}`;
   if (sharesRoutine) return { tone: rule.level, icon, message };

@@ -14,36 +14,35 @@ import type { Product } from '@/domain/products/product';
 import { getProductSlots } from '@/domain/routine/getProductSlots';
 import { formatCount } from '@/domain/text/formatCount';
 import { GUTTER, SPACING } from '@/theme/metrics';
-import { useLargeText } from '@/theme/useLargeText';
+import { useNarrowLayout } from '@/theme/useNarrowLayout';
 
-interface ProductCardProps {
+interface ProductListItemProps {
   product: Product;
   firstWeekday: Weekday;
   onOpen: (productId: string) => void;
 }
 
-export const ProductCard = memo(function ProductCard({
+export const ProductListItem = memo(function ProductListItem({
   product,
   firstWeekday,
   onOpen,
-}: ProductCardProps): ReactElement {
-  const isLargeText = useLargeText();
+}: ProductListItemProps): ReactElement {
+  const isNarrow = useNarrowLayout();
   const slotTags = getProductSlots(product).map((slot) => SLOT_STYLES[slot]);
   const statusTags = listStatusTags(product, firstWeekday);
-  const inlineTags = isLargeText ? [...slotTags, ...statusTags] : statusTags;
-  const details = [product.brand, formatCount(product.ingredients.length, 'ingredient')]
-    .filter(Boolean)
-    .join(' · ');
-  const spokenParts = [
+  const inlineTags = isNarrow ? [...slotTags, ...statusTags] : statusTags;
+  const ingredientCount = formatCount(product.ingredients.length, 'ingredient');
+  const labelParts = [
     product.name,
     formatProductType(product),
-    details,
+    product.brand,
+    ingredientCount,
     ...[...slotTags, ...statusTags].map(({ label }) => label),
   ];
   return (
     <Card
       variant="row"
-      accessibilityLabel={spokenParts.join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(product.id)}
       style={styles.card}
     >
@@ -55,16 +54,23 @@ export const ProductCard = memo(function ProductCard({
         <AppText variant="caption" color="textSecondary">
           {formatProductType(product)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {details}
-        </AppText>
+        <View style={styles.details}>
+          {product.brand && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.brand}>
+              {product.brand}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {product.brand ? `\u00a0· ${ingredientCount}` : ingredientCount}
+          </AppText>
+        </View>
         {inlineTags.length > 0 && (
           <WrappingRow gap={SPACING.xs} style={styles.inlineTags}>
             {inlineTags.map(renderTag)}
           </WrappingRow>
         )}
       </View>
-      {!isLargeText && <View style={styles.slotTags}>{slotTags.map(renderTag)}</View>}
+      {!isNarrow && <View style={styles.slotTags}>{slotTags.map(renderTag)}</View>}
     </Card>
   );
 });
@@ -87,6 +93,8 @@ function listStatusTags(product: Product, firstWeekday: Weekday): TagProps[] {
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginBottom: 10 },
   text: { flex: 1, gap: 1 },
+  details: { flexDirection: 'row' },
+  brand: { flexShrink: 1 },
   inlineTags: { paddingTop: SPACING.xs },
   slotTags: { alignItems: 'flex-end', gap: 6 },
 });

@@ -4,7 +4,7 @@ import type { InteractionRule } from './interactionRule';
 import { WARNING_RULES } from './interactionRules';
 import { matchRules } from './matchRules';
 
-export interface ProductClash {
+export interface ProductWarning {
   rule: InteractionRule;
   otherProduct: Product;
   /** False when the two schedules already keep the products apart. */
@@ -15,10 +15,10 @@ export interface ProductClash {
  * Returns the avoid, then the caution rules between `product` and each of `otherProducts`.
  * A saved version of `product` in `otherProducts` is ignored.
  */
-export function findProductClashes(
+export function findProductWarnings(
   product: Product,
   otherProducts: readonly Product[],
-): ProductClash[] {
+): ProductWarning[] {
   const rules = WARNING_RULES.filter(
     ({ a, b }) => product.actives.includes(a) || product.actives.includes(b),
   );
