@@ -1,6 +1,7 @@
 import { addLocalDays, getWeekday, type LocalDate } from '@/domain/calendar/localDate';
 import type { Concern, JournalEntry, Rating } from '@/domain/journal/journalEntry';
 import type { Product } from '@/domain/products/product';
+import { isScheduledOn } from '@/domain/routine/selectRoutineProducts';
 
 import { createRandom, sampleNormal, type Random } from './seededRandom';
 
@@ -38,6 +39,10 @@ const CONCERN_WEIGHTS: [Concern, number][] = [
   ['oiliness', 0.15],
 ];
 
+export function roundToRating(score: number): Rating {
+  return Math.min(5, Math.max(1, Math.round(score))) as Rating;
+}
+
 /** Cleansers and sunscreens are used whenever they are scheduled; others are sometimes omitted. */
 function getUsageProbability({ category }: Product): number {
   return category === 'cleanser' || category === 'sunscreen' ? 1 : 0.7;
@@ -47,7 +52,7 @@ function sampleUsedProducts(products: Product[], date: LocalDate, random: Random
   const weekday = getWeekday(date);
   const rotationShare = Math.min(1, MAX_ROTATION_SIZE / products.length);
   return products
-    .filter((product) => !product.isPaused && product.weekdays.includes(weekday))
+    .filter((product) => isScheduledOn(product, weekday))
     .filter((product) => random() < rotationShare * getUsageProbability(product));
 }
 
@@ -89,7 +94,7 @@ export function createSampleJournal(options: SampleJournalOptions): JournalEntry
     const usedProducts = sampleUsedProducts(products, date, random);
     const improvement = Math.max(0, 1 - daysAgo / IMPROVEMENT_DAY_COUNT);
     const score = 2.5 + improvement + getProductEffect(usedProducts) + 0.55 * sampleNormal(random);
-    const rating = Math.min(5, Math.max(1, Math.round(score))) as Rating;
+    const rating = roundToRating(score);
     const note = sampleNote(rating, random, noteLength);
     entries.push({
       id: `sample-${date}`,

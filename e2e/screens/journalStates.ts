@@ -4,6 +4,8 @@ import { openApp, openTab, pressButton } from '../app';
 import { getTrendChart, openInsights, openJournal, openTodaysEntry } from '../journalActions';
 import type { ScreenState } from './ScreenState';
 
+const THURSDAY_AFTER_MIDNIGHT = '2027-01-14T00:20:00Z';
+
 async function waitForHeading(page: Page, name: string) {
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
@@ -47,6 +49,24 @@ const tabStates: ScreenState[] = [
   createTabState('journal-full', 'Load sample data'),
   createTabState('journal-gap', 'Load entries with a long gap'),
   createTabState('journal-no-recent-entries', 'Load entries from last season'),
+  {
+    name: 'journal-after-midnight',
+    open: async (page) => {
+      const controls = ['Switch Pro on', 'Load sample data'];
+      await openApp(page, { controls });
+      await page.clock.setSystemTime(THURSDAY_AFTER_MIDNIGHT);
+      await openTab(page, 'Journal');
+      await expect(page.getByRole('button', { name: 'Log Wednesday' })).toBeVisible();
+    },
+  },
+  {
+    name: 'journal-empty-after-midnight',
+    open: async (page) => {
+      await openApp(page, { time: THURSDAY_AFTER_MIDNIGHT, controls: ['Switch Pro on'] });
+      await openTab(page, 'Journal');
+      await expect(page.getByRole('button', { name: 'Log Wednesday' })).toBeVisible();
+    },
+  },
   {
     name: 'journal-day-selected',
     open: async (page) => {
@@ -151,6 +171,13 @@ const insightStates: ScreenState[] = [
   {
     name: 'insights-same-products',
     open: (page) => openInsights(page, 'Load entries with the same products'),
+  },
+  {
+    name: 'insights-sun-protection',
+    open: async (page) => {
+      await openInsights(page, 'Load entries with the same products');
+      await page.getByText('Keep using as directed').scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'insights-without-products',

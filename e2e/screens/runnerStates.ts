@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { MONDAY_EVENING, MONDAY_MORNING } from '../app';
+import { MONDAY_EVENING, MONDAY_MORNING, openApp, pressButton } from '../app';
 import { pressInTurn, startRoutine } from '../runnerActions';
 import type { ScreenState } from './ScreenState';
 
+const THURSDAY_EVENING = '2027-01-14T21:00:00Z';
 const TO_SERUM_WAIT = ['Skip', 'Skip', 'Next'];
 
 async function openWait(page: Page, options?: Parameters<typeof startRoutine>[1]) {
@@ -20,6 +21,30 @@ function createWaitState(name: string, controls: string[], time = MONDAY_EVENING
 export const runnerStates: ScreenState[] = [
   { name: 'runner-running-pm', open: (page) => startRoutine(page) },
   { name: 'runner-running-am', open: (page) => startRoutine(page, { time: MONDAY_MORNING }) },
+  {
+    name: 'runner-avoid',
+    open: async (page) => {
+      await startRoutine(page);
+      await pressInTurn(page, ['Skip']);
+      await expect(page.getByText('Avoid with Retinol 0.3%')).toBeVisible();
+    },
+  },
+  {
+    name: 'runner-avoid-longest-names',
+    open: async (page) => {
+      await startRoutine(page, { controls: ['Load the longest names'] });
+      await pressInTurn(page, ['Skip']);
+      await expect(page.getByText(/^Avoid with Retinol/)).toBeVisible();
+    },
+  },
+  {
+    name: 'runner-waiting-rinse-off',
+    open: async (page) => {
+      await startRoutine(page);
+      await pressInTurn(page, ['Next']);
+      await expect(page.getByText(/^Let your skin dry/)).toBeVisible();
+    },
+  },
   createWaitState('runner-waiting-pm', ['Load sample data']),
   createWaitState('runner-waiting-am', ['Load sample data'], MONDAY_MORNING),
   createWaitState('runner-longest-names', ['Load the longest names']),
@@ -32,6 +57,19 @@ export const runnerStates: ScreenState[] = [
       await startRoutine(page);
       await pressInTurn(page, ['Next', 'Skip wait', 'Skip', 'Next', 'Skip wait', 'Finish']);
       await expect(page.getByRole('heading', { name: 'Evening routine done' })).toBeVisible();
+    },
+  },
+  {
+    name: 'runner-finished-earlier-day',
+    open: async (page) => {
+      await openApp(page, {
+        time: THURSDAY_EVENING,
+        controls: ['Load sample data', 'Switch Pro on'],
+      });
+      await page.getByRole('radio', { name: /^Wednesday/ }).click();
+      await pressButton(page, 'Start routine');
+      await pressInTurn(page, ['Skip', 'Skip', 'Skip', 'Finish']);
+      await expect(page.getByRole('button', { name: 'Log Wednesday in journal' })).toBeVisible();
     },
   },
   {

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { LocalDate } from '@/domain/calendar/localDate';
+import type { AppliedRoutine } from '@/domain/journal/entryDraft';
 import type { Slot } from '@/domain/products/product';
 
 export type TabParams = {
@@ -25,8 +26,8 @@ export type StackParams = {
     scannedLabel?: { ingredientNames: string[]; isOrderUnknown: boolean };
   };
   LabelScanner: undefined;
-  /** Without `date` the entry is for today. The runner passes the products that it skipped. */
-  JournalEntry: { date?: LocalDate; skippedProductIds?: string[] };
+  /** Without `date` the entry is for today. The runner passes `appliedRoutine`. */
+  JournalEntry: { date?: LocalDate; appliedRoutine?: AppliedRoutine };
   Insights: undefined;
   WaitTimes: undefined;
 };

@@ -73,6 +73,16 @@ describe('Insights', () => {
     expect(screen.getByText('Needs 2 more days with it')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['sun protection', createProductRecord({ name: 'Cream SPF 30' })],
+    ['a locked product', createProductRecord({ name: 'Cream', isScheduleLocked: true })],
+  ])('does not ask for days without %s', async (_description, product) => {
+    await openInsights(repeatDay(9, { productIds: [product.id] }), { products: [product] });
+
+    expect(screen.getByText('Keep using as directed')).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar', { name: /^Days logged to compare/ })).toBeNull();
+  });
+
   it('explains that products used every day cannot be compared', async () => {
     await openInsights(repeatDay(14, { productIds: ['Cream'] }));
 

@@ -41,7 +41,7 @@ describe('with Pro', () => {
     await openJournal({ journalEntries: createDailyEntries('2026-12-13', days) });
 
     expect(screen.getByRole('img', { name: /^Skin trend/ })).toHaveAccessibleName(
-      'Skin trend, 30 of the last 30 days logged. The 7-day average is 4.0 out of 5. 2.0 better than a month ago.',
+      'Skin trend, 30 of the last 30 days logged. The 7-day average is 4.0 out of 5. 2.0 better than 23 days ago.',
     );
   });
 

@@ -5,7 +5,10 @@ import { createProductRecord } from '../createProduct';
 import { openJournal, queryButton, saveRating } from '../journalActions';
 import { press, typeText } from '../renderApp';
 
-const products = [createProductRecord({ name: 'Sunday mask', weekdays: [0] })];
+const products = [
+  createProductRecord({ name: 'Sunday mask', weekdays: [0] }),
+  createProductRecord({ name: 'New serum', createdAt: new Date('2027-01-11T07:00').toISOString() }),
+];
 
 async function chooseDate(name: RegExp) {
   await press(/change date$/);
@@ -26,10 +29,15 @@ describe('the calendar', () => {
     );
   });
 
-  it('disables future days and months', async () => {
+  it('disables future days', async () => {
     await press(/change date$/);
 
     expect(screen.getByRole('radio', { name: 'Tuesday 12 January 2027' })).toBeDisabled();
+  });
+
+  it('disables future months', async () => {
+    await press(/change date$/);
+
     expect(queryButton('Next month')).toBeDisabled();
   });
 
@@ -37,6 +45,12 @@ describe('the calendar', () => {
     await chooseDate(/^Sunday 10 January/);
 
     expect(screen.getByRole('checkbox', { name: 'Sunday mask' })).toBeChecked();
+  });
+
+  it('does not tick a product created after the chosen date', async () => {
+    await chooseDate(/^Sunday 10 January/);
+
+    expect(screen.getByRole('checkbox', { name: 'New serum' })).not.toBeChecked();
   });
 
   it('keeps a typed note when the date changes', async () => {

@@ -93,27 +93,23 @@ describe.each([
   });
 });
 
-it('an entry opened from the runner omits skipped products', async () => {
-  const products = ['A serum', 'B serum'].map((name) => createProductRecord({ name }));
-  await renderApp({ isPro: true, products, time: new Date('2027-01-11T21:00') });
-  await press('Start routine');
-  await pressAfterDelay('Skip');
-  await pressAfterDelay('Finish');
+describe('after midnight on Tuesday', () => {
+  it.each([
+    ['an empty journal', []],
+    ['a journal without Monday', [createJournalEntry('2027-01-05')]],
+  ])('%s offers Monday', async (_description, journalEntries) => {
+    await openJournal({ journalEntries, time: new Date('2027-01-12T00:20') });
 
-  await pressAfterDelay('Log today in journal');
+    await press('Log Monday');
 
-  expect(screen.getByRole('checkbox', { name: 'A serum' })).not.toBeChecked();
-  expect(screen.getByRole('checkbox', { name: 'B serum' })).toBeChecked();
-});
+    expect(screen.getByText('Monday 11 January 2027')).toBeOnTheScreen();
+  });
 
-it('a routine of a later weekday logs to today', async () => {
-  const products = [createProductRecord({ name: 'Serum' })];
-  await renderApp({ isPro: true, products, time: new Date('2027-01-11T21:00') });
-  await press(/^Wednesday/, 'radio');
-  await press('Start routine');
-  await pressAfterDelay('Finish');
+  it('the journal offers today from 04:00', async () => {
+    await openJournal({ time: new Date('2027-01-12T03:55') });
 
-  await pressAfterDelay('Log today in journal');
+    await advanceTime(10 * MINUTE_MS);
 
-  expect(queryButton('Today, change date')).toBeOnTheScreen();
+    expect(queryButton('Log today')).toBeOnTheScreen();
+  });
 });

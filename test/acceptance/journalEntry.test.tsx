@@ -201,7 +201,7 @@ describe('a saved entry', () => {
     await press('Delete entry');
     await press('Delete');
 
-    expect(screen.getByText("Couldn't delete. Try again")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t delete. Try again')).toBeOnTheScreen();
   });
 
   it('names a deleted product', async () => {

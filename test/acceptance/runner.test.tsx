@@ -22,13 +22,30 @@ function getHeading(name: string) {
 }
 
 describe('steps', () => {
-  it('shows the next step with a haptic when the wait reaches zero', async () => {
-    const { device } = await startWait();
+  it('shows the next step when the wait reaches zero', async () => {
+    await startWait();
 
     await advanceTime(60_000);
 
     expect(getHeading('Barrier Cream')).toBeOnTheScreen();
+  });
+
+  it('plays a haptic when the wait reaches zero', async () => {
+    const { device } = await startWait();
+
+    await advanceTime(60_000);
+
     expect(device.hapticCount).toBe(1);
+  });
+
+  it('keeps the wait running after Back', async () => {
+    await startWait();
+
+    await press('Back');
+    await advanceTime(18_000);
+    await press('Resume routine');
+
+    expect(screen.getByText('42 s')).toBeOnTheScreen();
   });
 
   it('shows a wait over a minute as minutes and seconds', async () => {

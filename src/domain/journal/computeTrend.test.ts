@@ -1,4 +1,8 @@
-import { createDailyEntries, createJournalEntry } from '../../../test/createJournalEntry';
+import {
+  createDailyEntries,
+  createJournalEntry,
+  repeatDay,
+} from '../../../test/createJournalEntry';
 import { computeTrend, listChartPoints } from './computeTrend';
 
 const TODAY = '2027-01-30';
@@ -36,6 +40,7 @@ describe('computeTrend', () => {
       date: '2027-01-01',
       rating: null,
       average: 5,
+      entryCount: 1,
     });
   });
 
@@ -52,21 +57,46 @@ describe('computeTrend', () => {
 
     expect(computeTrend(entries, TODAY).loggedDayCount).toBe(2);
   });
+});
 
-  it('measures the change from the oldest average', () => {
-    const entries = [
-      createJournalEntry('2027-01-18', { rating: 2 }),
-      createJournalEntry(TODAY, { rating: 5 }),
-    ];
+describe('the change', () => {
+  const currentEntries = createDailyEntries('2027-01-28', repeatDay(3, { rating: 4 }));
 
-    expect(computeTrend(entries, TODAY).change).toEqual({ difference: 3, daysAgo: 12 });
+  it("is measured from a new journal's first full week, not its first entry", () => {
+    const firstWeek = createDailyEntries('2027-01-01', [
+      { rating: 5 },
+      ...repeatDay(6, { rating: 1 }),
+    ]);
+
+    expect(computeTrend([...firstWeek, ...currentEntries], TODAY).change).toEqual({
+      difference: 4 - 11 / 7,
+      daysAgo: 23,
+    });
   });
 
-  it('reports no change while the two averages share entries', () => {
-    const entries = [
-      createJournalEntry('2027-01-24', { rating: 2 }),
-      createJournalEntry(TODAY, { rating: 5 }),
-    ];
+  it("is measured from the chart's first point in an older journal", () => {
+    const olderEntries = createDailyEntries('2026-12-20', repeatDay(13, { rating: 2 }));
+
+    expect(computeTrend([...olderEntries, ...currentEntries], TODAY).change).toEqual({
+      difference: 2,
+      daysAgo: 29,
+    });
+  });
+
+  it('is null when no earlier window has 3 entries', () => {
+    const olderEntries = createDailyEntries('2027-01-05', repeatDay(2, {}));
+
+    expect(computeTrend([...olderEntries, ...currentEntries], TODAY).change).toBeNull();
+  });
+
+  it('is null when the current window has fewer than 3 entries', () => {
+    const olderEntries = createDailyEntries('2027-01-05', repeatDay(7, {}));
+
+    expect(computeTrend([...olderEntries, ...currentEntries.slice(1)], TODAY).change).toBeNull();
+  });
+
+  it('is null while the two windows overlap', () => {
+    const entries = createDailyEntries('2027-01-18', repeatDay(13, {}));
 
     expect(computeTrend(entries, TODAY).change).toBeNull();
   });

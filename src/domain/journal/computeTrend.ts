@@ -4,6 +4,8 @@ import { getMean } from './statistics';
 
 export const TREND_DAY_COUNT = 30;
 const AVERAGE_DAY_COUNT = 7;
+/** An average of fewer entries is not used for the change. */
+const MIN_COMPARED_ENTRY_COUNT = 3;
 
 export interface TrendPoint {
   date: LocalDate;
@@ -11,6 +13,8 @@ export interface TrendPoint {
   rating: Rating | null;
   /** The mean of the entries in the 7 calendar days that end on `date`. Null without any. */
   average: number | null;
+  /** The number of entries in `average`. */
+  entryCount: number;
 }
 
 export interface TrendChange {
@@ -23,7 +27,7 @@ export interface Trend {
   points: TrendPoint[];
   loggedDayCount: number;
   currentAverage: number | null;
-  /** Compares `currentAverage` with the oldest average. Null while their 7-day windows overlap. */
+  /** Null until two separate 7-day windows each have 3 entries. */
   change: TrendChange | null;
 }
 
@@ -31,12 +35,23 @@ function findOldestAverageIndex(points: TrendPoint[]): number {
   return points.findIndex((point) => point.average !== null);
 }
 
-function findChange(points: TrendPoint[], currentAverage: number | null): TrendChange | null {
-  const oldestIndex = findOldestAverageIndex(points);
-  const oldestAverage = points[oldestIndex]?.average ?? null;
-  const daysAgo = points.length - 1 - oldestIndex;
-  if (currentAverage === null || oldestAverage === null || daysAgo < AVERAGE_DAY_COUNT) return null;
-  return { difference: currentAverage - oldestAverage, daysAgo };
+/** Returns the oldest point whose window has enough entries and starts inside the journal. */
+function findBaselineIndex(points: TrendPoint[], entries: readonly JournalEntry[]): number {
+  return points.findIndex(({ date, entryCount }) => {
+    if (entryCount < MIN_COMPARED_ENTRY_COUNT) return false;
+    const windowStartDate = addLocalDays(date, 1 - AVERAGE_DAY_COUNT);
+    return entries.some((entry) => entry.date <= windowStartDate);
+  });
+}
+
+function findChange(points: TrendPoint[], entries: readonly JournalEntry[]): TrendChange | null {
+  const baselineIndex = findBaselineIndex(points, entries);
+  const baseline = points[baselineIndex];
+  const current = points.at(-1);
+  if (!baseline?.average || !current?.average) return null;
+  const daysAgo = points.length - 1 - baselineIndex;
+  if (daysAgo < AVERAGE_DAY_COUNT || current.entryCount < MIN_COMPARED_ENTRY_COUNT) return null;
+  return { difference: current.average - baseline.average, daysAgo };
 }
 
 /** Returns the 7-day moving average over the 30 days that end on `today`. */
@@ -55,14 +70,14 @@ export function computeTrend(entries: readonly JournalEntry[], today: LocalDate)
     const ratings = days
       .slice(index, index + AVERAGE_DAY_COUNT)
       .flatMap(({ rating }) => rating ?? []);
-    return { ...day, average: ratings.length > 0 ? getMean(ratings) : null };
+    const entryCount = ratings.length;
+    return { ...day, average: entryCount > 0 ? getMean(ratings) : null, entryCount };
   });
-  const currentAverage = points.at(-1)?.average ?? null;
   return {
     points,
     loggedDayCount: points.filter((point) => point.rating !== null).length,
-    currentAverage,
-    change: findChange(points, currentAverage),
+    currentAverage: points.at(-1)?.average ?? null,
+    change: findChange(points, entries),
   };
 }
 

@@ -1,6 +1,12 @@
 import { createJournalEntry } from '../../../test/createJournalEntry';
 import { createProduct } from '../../../test/createProduct';
-import { areDraftsEqual, buildEntry, createEntryDraft, type EntryDraft } from './entryDraft';
+import {
+  type AppliedRoutine,
+  areDraftsEqual,
+  buildEntry,
+  createEntryDraft,
+  type EntryDraft,
+} from './entryDraft';
 import type { JournalEntry } from './journalEntry';
 
 const MONDAY = '2027-01-11';
@@ -9,7 +15,6 @@ describe('createEntryDraft', () => {
   const source = {
     date: MONDAY,
     savedEntry: undefined,
-    skippedProductIds: [],
     products: [
       createProduct({ name: 'Night oil', category: 'oil', usage: 'pm' }),
       createProduct({ name: 'Sunscreen', category: 'sunscreen', usage: 'am' }),
@@ -23,10 +28,42 @@ describe('createEntryDraft', () => {
     expect(createEntryDraft(source).productIds).toEqual(['Wash', 'Sunscreen', 'Night oil']);
   });
 
-  it('omits skipped products', () => {
-    const draft = createEntryDraft({ ...source, skippedProductIds: ['Night oil'] });
+  it.each([
+    ['includes a product created on the date', `${MONDAY}T23:30`, ['Toner']],
+    ['omits a product created after the date', '2027-01-12T00:30', []],
+  ])('%s', (_description, localCreationTime, expectedIds) => {
+    const createdAt = new Date(localCreationTime).toISOString();
+    const products = [createProduct({ name: 'Toner', createdAt })];
 
-    expect(draft.productIds).toEqual(['Wash', 'Sunscreen']);
+    expect(createEntryDraft({ ...source, products }).productIds).toEqual(expectedIds);
+  });
+
+  describe('after an evening run', () => {
+    function listPrefilledIds(appliedIds: string[], savedIds?: string[]): string[] {
+      const appliedRoutine: AppliedRoutine = { slot: 'pm', productIds: appliedIds };
+      const savedEntry = savedIds && createJournalEntry(MONDAY, { productIds: savedIds });
+      return createEntryDraft({ ...source, savedEntry, appliedRoutine }).productIds;
+    }
+
+    it('omits a skipped evening product', () => {
+      expect(listPrefilledIds(['Wash'])).toEqual(['Wash', 'Sunscreen']);
+    });
+
+    it('keeps a skipped product that is in the morning routine', () => {
+      expect(listPrefilledIds(['Night oil'])).toContain('Wash');
+    });
+
+    it('includes an applied product that is not scheduled on the date', () => {
+      expect(listPrefilledIds(['Sunday mask'])).toContain('Sunday mask');
+    });
+
+    it('keeps a skipped product of the saved entry', () => {
+      expect(listPrefilledIds([], ['Night oil'])).toEqual(['Night oil']);
+    });
+
+    it('adds the applied products to those of the saved entry', () => {
+      expect(listPrefilledIds(['Night oil'], ['Wash'])).toEqual(['Wash', 'Night oil']);
+    });
   });
 
   it('prefers the saved entry to the routines', () => {

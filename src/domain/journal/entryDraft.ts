@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { getWeekday, type LocalDate } from '../calendar/localDate';
-import { SLOTS, type Product } from '../products/product';
+import { getWeekday, toLocalDate, type LocalDate } from '../calendar/localDate';
+import { SLOTS, type Product, type Slot } from '../products/product';
 import { selectRoutineProducts } from '../routine/selectRoutineProducts';
 import { JournalEntrySchema, type Concern, type JournalEntry, type Rating } from './journalEntry';
 
@@ -13,31 +13,44 @@ export interface EntryDraft {
   productIds: string[];
 }
 
+/** The slot of a finished run and the products that it applied. */
+export interface AppliedRoutine {
+  slot: Slot;
+  productIds: string[];
+}
+
 interface DraftSource {
   date: LocalDate;
   savedEntry: JournalEntry | undefined;
   products: Product[];
-  skippedProductIds: readonly string[];
+  appliedRoutine?: AppliedRoutine;
 }
 
-/** Returns the ids in the morning routine of `date`, then the others in its evening routine. */
-function listRoutineProductIds(products: Product[], date: LocalDate): string[] {
-  const weekday = getWeekday(date);
-  const routineProducts = SLOTS.flatMap((slot) =>
-    selectRoutineProducts(products, { slot, weekday }),
+/** Omits products created after `date`. */
+function listScheduledProductIds(products: Product[], date: LocalDate, slot: Slot): string[] {
+  return selectRoutineProducts(products, { slot, weekday: getWeekday(date) })
+    .filter(({ createdAt }) => toLocalDate(new Date(createdAt)) <= date)
+    .map(({ id }) => id);
+}
+
+/** `appliedRoutine` adds to a saved entry. In a new entry it replaces the schedule of its slot. */
+function listUsedProductIds({ date, savedEntry, products, appliedRoutine }: DraftSource): string[] {
+  if (savedEntry) return [...savedEntry.productIds, ...(appliedRoutine?.productIds ?? [])];
+  return SLOTS.flatMap((slot) =>
+    slot === appliedRoutine?.slot
+      ? appliedRoutine.productIds
+      : listScheduledProductIds(products, date, slot),
   );
-  return [...new Set(routineProducts.map((product) => product.id))];
 }
 
 /** Pre-fills a draft from `savedEntry`, or else from the routines of `date`. */
 export function createEntryDraft(source: DraftSource): EntryDraft {
-  const { date, savedEntry, products, skippedProductIds } = source;
-  const productIds = savedEntry?.productIds ?? listRoutineProductIds(products, date);
+  const { savedEntry } = source;
   return {
     rating: savedEntry?.rating ?? null,
     concerns: savedEntry?.concerns ?? [],
     note: savedEntry?.note ?? '',
-    productIds: productIds.filter((productId) => !skippedProductIds.includes(productId)),
+    productIds: [...new Set(listUsedProductIds(source))],
   };
 }
 

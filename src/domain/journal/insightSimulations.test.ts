@@ -1,7 +1,8 @@
+import { roundToRating } from '../../../dev/sampleJournal';
 import { createRandom, sampleNormal, type Random } from '../../../dev/seededRandom';
 import { createDailyEntries } from '../../../test/createJournalEntry';
 import { computeProductInsights } from './computeProductInsights';
-import type { JournalEntry, Rating } from './journalEntry';
+import type { JournalEntry } from './journalEntry';
 
 const SEED = 20270110;
 const TRIAL_COUNT = 2000;
@@ -18,10 +19,6 @@ function createJournal(dayCount: number, createDay: (dayIndex: number) => Day): 
     ...entry,
     ...createDay(dayIndex),
   }));
-}
-
-function roundToRating(score: number): Rating {
-  return Math.min(5, Math.max(1, Math.round(score))) as Rating;
 }
 
 function runTrials<Result>(runTrial: (random: Random) => Result): Result[] {

@@ -46,3 +46,8 @@ export function getCurrentStep({ steps, stepIndex }: Run): RunStep {
 export function getNextStep(run: Run): RunStep | undefined {
   return run.steps[run.stepIndex + 1];
 }
+
+/** Returns the ids of the steps that were not skipped. In a done run, those were all applied. */
+export function listUnskippedProductIds({ steps, skippedProductIds }: Run): string[] {
+  return steps.map(({ product }) => product.id).filter((id) => !skippedProductIds.includes(id));
+}

@@ -5,7 +5,8 @@ import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import { formatRelativeDate } from '@/domain/journal/formatJournalDate';
-import { useJournalStore, useServices } from '@/store/appContext';
+import { useJournalStore } from '@/store/appContext';
+import { useFirstWeekday } from '@/store/useFirstWeekday';
 
 import { MonthCalendar } from './MonthCalendar';
 
@@ -20,7 +21,7 @@ export const EntryDatePicker = memo(function EntryDatePicker({
   today,
   onChange,
 }: EntryDatePickerProps): ReactElement {
-  const { device } = useServices();
+  const firstWeekday = useFirstWeekday();
   const entriesByMonth = useJournalStore((state) => state.entriesByMonth);
   const [isOpen, setIsOpen] = useState(false);
   const label = formatRelativeDate(date, today);
@@ -50,7 +51,7 @@ export const EntryDatePicker = memo(function EntryDatePicker({
         <MonthCalendar
           selectedDate={date}
           today={today}
-          firstWeekday={device.getFirstWeekday()}
+          firstWeekday={firstWeekday}
           entriesByMonth={entriesByMonth}
           onSelect={selectDate}
         />

@@ -27,8 +27,8 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
   const today = useToday();
   const requirePro = useUpgradeStore((state) => state.requirePro);
   const { date, savedEntry, initialDraft, draft, ...form } = useEntryDraft(params);
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.hasUnsavedChanges);
-  const { isWriting, writeError, saveAndClose, deleteAndClose } = useEntryWrites(allowLeaving);
+  const { discardDialog, closeScreen } = useDiscardGuard(form.hasUnsavedChanges);
+  const { isWriting, writeError, saveAndClose, deleteAndClose } = useEntryWrites(closeScreen);
   const [newEntryId] = useState(() => device.createId());
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [confirmation, setConfirmation] = useState<'overwrite' | 'delete' | null>(null);
@@ -90,7 +90,7 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
       <ProductChecklist
         prefilledIds={initialDraft.productIds}
         selectedIds={draft.productIds}
-        onToggle={form.toggleProduct}
+        onToggle={form.toggleUsedProduct}
       />
       {savedEntry && (
         <Button

@@ -57,7 +57,7 @@ export function MonthCalendar({
           onPress={() => setMonth(nextMonth)}
         />
       </View>
-      <View aria-hidden style={styles.weekdayRow}>
+      <View aria-hidden style={styles.columnHeaders}>
         {listWeekdaysFrom(firstWeekday).map((weekday) => (
           <AppText
             key={weekday}
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   // Reaching into the gutter keeps seven columns 44 pt wide on a 320 pt screen.
   calendar: { marginHorizontal: -14 },
   monthRow: { flexDirection: 'row', alignItems: 'center' },
-  weekdayRow: { flexDirection: 'row', paddingVertical: SPACING.sm },
+  columnHeaders: { flexDirection: 'row', paddingVertical: SPACING.sm },
   week: { flexDirection: 'row', height: WEEK_HEIGHT },
   cell: { flex: 1 },
 });

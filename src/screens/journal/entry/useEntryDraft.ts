@@ -18,10 +18,10 @@ interface EntryDraftState {
   hasUnsavedChanges: boolean;
   setDate: (date: LocalDate) => void;
   editDraft: (changes: Partial<EntryDraft>) => void;
-  toggleProduct: (productId: string) => void;
+  toggleUsedProduct: (productId: string) => void;
 }
 
-/** The runner can pass a later day of the week. That run took place today. */
+/** Falls back to today when `date` is absent, or is in the future after a time zone change. */
 function getInitialDate(date: LocalDate | undefined, entriesByMonth: EntriesByMonth): LocalDate {
   const today = toLocalDate(new Date());
   return date !== undefined && canLogDate(entriesByMonth, date, today) ? date : today;
@@ -37,12 +37,12 @@ export function useEntryDraft(params: StackParams['JournalEntry']): EntryDraftSt
   const savedEntry = findEntry(entriesByMonth, date);
 
   const initialDraft = useMemo(() => {
-    const skippedProductIds = date === initialDate ? (params.skippedProductIds ?? []) : [];
-    return createEntryDraft({ date, savedEntry, products, skippedProductIds });
+    const appliedRoutine = date === initialDate ? params.appliedRoutine : undefined;
+    return createEntryDraft({ date, savedEntry, products, appliedRoutine });
   }, [date, initialDate, params, products, savedEntry]);
   const draft = { ...initialDraft, ...edits };
 
-  const toggleProduct = useCallback(
+  const toggleUsedProduct = useCallback(
     (productId: string) =>
       setEdits((currentEdits) => ({
         ...currentEdits,
@@ -59,6 +59,6 @@ export function useEntryDraft(params: StackParams['JournalEntry']): EntryDraftSt
     hasUnsavedChanges: !areDraftsEqual(draft, initialDraft),
     setDate,
     editDraft: (changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes })),
-    toggleProduct,
+    toggleUsedProduct,
   };
 }

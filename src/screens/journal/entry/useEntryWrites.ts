@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { SAVE_FAILED_MESSAGE } from '@/components/state/ErrorBanner';
+import { DELETE_FAILED_MESSAGE, SAVE_FAILED_MESSAGE } from '@/components/state/writeMessages';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import type { JournalEntry } from '@/domain/journal/journalEntry';
 import { useJournalStore, useToastStore } from '@/store/appContext';
 
 const MESSAGES = {
   save: { success: 'Entry saved', failure: SAVE_FAILED_MESSAGE },
-  delete: { success: 'Entry deleted', failure: "Couldn't delete. Try again" },
+  delete: { success: 'Entry deleted', failure: DELETE_FAILED_MESSAGE },
 };
 
 interface EntryWrites {
@@ -18,9 +17,8 @@ interface EntryWrites {
   deleteAndClose: (date: LocalDate) => void;
 }
 
-/** A successful write calls `allowLeaving` and closes the screen. A failed one keeps it open. */
-export function useEntryWrites(allowLeaving: () => void): EntryWrites {
-  const navigation = useNavigation();
+/** A successful write calls `closeScreen`. A failed one keeps the screen open. */
+export function useEntryWrites(closeScreen: () => void): EntryWrites {
   const saveEntry = useJournalStore((state) => state.saveEntry);
   const deleteEntry = useJournalStore((state) => state.deleteEntry);
   const showToast = useToastStore((state) => state.showToast);
@@ -38,8 +36,7 @@ export function useEntryWrites(allowLeaving: () => void): EntryWrites {
       return;
     }
     showToast({ message: MESSAGES[action].success });
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return {

@@ -12,6 +12,8 @@ import {
   MIN_GROUP_DAY_COUNT,
   type PendingProduct,
 } from '@/domain/journal/compareProducts';
+import { hasFixedSchedule } from '@/domain/schedule/scheduleLimits';
+import { useProductStore } from '@/store/appContext';
 import { SPACING } from '@/theme/metrics';
 
 import { ProductRow } from '../ProductRow';
@@ -21,14 +23,40 @@ import { describeMissingDays } from './insightText';
 const PAGE_SIZE = 10;
 const REQUIRED_DAY_COUNT = 2 * MIN_GROUP_DAY_COUNT;
 
+interface ComparisonProgressProps {
+  pendingProduct: PendingProduct;
+  productName: string;
+}
+
+function ComparisonProgress({
+  pendingProduct,
+  productName,
+}: ComparisonProgressProps): ReactElement {
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" style={styles.missingDays}>
+        {describeMissingDays(pendingProduct)}
+      </AppText>
+      <ProgressBar
+        label={`Days logged to compare ${productName}`}
+        fraction={1 - countMissingDays(pendingProduct) / REQUIRED_DAY_COUNT}
+      />
+    </>
+  );
+}
+
 interface PendingSectionProps {
   pendingProducts: PendingProduct[];
 }
 
 export function PendingSection({ pendingProducts }: PendingSectionProps): ReactElement | null {
   const getProduct = useJournalProducts();
+  const products = useProductStore((state) => state.products);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   if (pendingProducts.length === 0) return null;
+
+  // Progress toward days without sun protection or a prescription would suggest skipping it.
+  const fixedProductIds = new Set(products.filter(hasFixedSchedule).map(({ id }) => id));
 
   return (
     <>
@@ -40,13 +68,13 @@ export function PendingSection({ pendingProducts }: PendingSectionProps): ReactE
             <Fragment key={product.id}>
               {index > 0 && <Divider />}
               <ProductRow product={product}>
-                <AppText variant="caption" color="textSecondary" style={styles.missingDays}>
-                  {describeMissingDays(pendingProduct)}
-                </AppText>
-                <ProgressBar
-                  label={`Days logged to compare ${product.name}`}
-                  fraction={1 - countMissingDays(pendingProduct) / REQUIRED_DAY_COUNT}
-                />
+                {fixedProductIds.has(product.id) ? (
+                  <AppText variant="caption" color="textSecondary">
+                    Keep using as directed
+                  </AppText>
+                ) : (
+                  <ComparisonProgress pendingProduct={pendingProduct} productName={product.name} />
+                )}
               </ProductRow>
             </Fragment>
           );

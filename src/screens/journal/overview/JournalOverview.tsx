@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import type { StackNavigation } from '@/app/routes';
-import { Button } from '@/components/base/Button';
 import { Header } from '@/components/base/Header';
 import { Screen } from '@/components/base/Screen';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import { computeTrend, TREND_DAY_COUNT } from '@/domain/journal/computeTrend';
 import { countConcerns } from '@/domain/journal/countConcerns';
-import { findEntry, listEntries } from '@/domain/journal/journalCalendar';
+import { listEntries } from '@/domain/journal/journalCalendar';
 import { useJournalStore } from '@/store/appContext';
 
 import { UnreadableRecordsNotice } from '../../recovery/UnreadableRecordsNotice';
@@ -17,6 +16,7 @@ import { useToday } from '../useToday';
 import { ConcernsCard } from './ConcernsCard';
 import { EntryList } from './EntryList';
 import { InsightsLink } from './InsightsLink';
+import { LogButton } from './LogButton';
 import { TrendCard } from './TrendCard';
 
 export function JournalOverview(): ReactElement {
@@ -37,7 +37,7 @@ export function JournalOverview(): ReactElement {
       <Screen
         isTab
         header={<Header title="Journal" />}
-        footer={<Button label="Log today" icon="add" onPress={() => openEntry(today)} />}
+        footer={<LogButton onOpenEntry={openEntry} />}
       >
         <UnreadableRecordsNotice />
         <JournalIntro
@@ -48,7 +48,6 @@ export function JournalOverview(): ReactElement {
     );
   }
 
-  const isTodayLogged = findEntry(entriesByMonth, today) !== undefined;
   return (
     <Screen
       isTab
@@ -57,16 +56,7 @@ export function JournalOverview(): ReactElement {
         <Header
           title="Journal"
           subtitle={`${trend.loggedDayCount} of the last ${TREND_DAY_COUNT} days logged`}
-          action={
-            <Button
-              label="Today"
-              accessibilityLabel={isTodayLogged ? 'Edit today' : 'Log today'}
-              icon={isTodayLogged ? 'checkmark' : 'add'}
-              variant={isTodayLogged ? 'secondary' : 'filled'}
-              size="small"
-              onPress={() => openEntry(today)}
-            />
-          }
+          action={<LogButton isCompact onOpenEntry={openEntry} />}
         />
       }
     >

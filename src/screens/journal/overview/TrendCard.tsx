@@ -22,7 +22,7 @@ const TICKS = ([1, 3, 5] as const).map((rating) => ({
 
 function describeTrend({ currentAverage, change }: Trend): TagProps {
   if (currentAverage === null) return { label: 'No entries in the last 7 days', tone: 'neutral' };
-  return change ? describeChange(change) : { label: 'Too early for a trend' };
+  return change ? describeChange(change) : { label: 'Too few days for a trend' };
 }
 
 function describeDay({ rating }: TrendPoint): TagProps {

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/metrics';
 import { CurrentStep } from './CurrentStep';
 import { PermissionDialog } from './PermissionDialog';
 import { RunHeader } from './RunHeader';
-import { SkyBackground } from './SkyBackground';
+import { RunBackground } from './RunBackground';
 import type { GuardPress } from './useDoubleTapGuard';
 
 interface ActiveRunViewProps {
@@ -58,8 +58,8 @@ export function ActiveRunView({ run, guardPress, onClose }: ActiveRunViewProps):
 
   return (
     <Screen
-      background={<SkyBackground slot={run.slot} />}
-      header={<RunHeader run={run} onStop={handleStop} />}
+      background={<RunBackground slot={run.slot} />}
+      header={<RunHeader run={run} onBack={onClose} onStop={handleStop} />}
       footer={footer}
     >
       <CurrentStep run={run} />

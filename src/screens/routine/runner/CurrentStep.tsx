@@ -1,42 +1,36 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
+import { Tag } from '@/components/base/Tag';
 import { useAnnouncement } from '@/components/base/useAnnouncement';
+import { WrappingRow } from '@/components/base/WrappingRow';
 import { CountdownRing } from '@/components/chart/CountdownRing';
 import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
-import { formatWait } from '@/domain/routine/formatWait';
 import { getCurrentStep, getNextStep, type Run } from '@/domain/runner/run';
 import { NotificationNotice } from '@/screens/settings/NotificationNotice';
-import { useNotificationStore, useSettingsStore } from '@/store/appContext';
+import { useNotificationStore, useProductStore, useSettingsStore } from '@/store/appContext';
 import { SPACING } from '@/theme/metrics';
 
-import { StepCard } from './StepCard';
+import { getInstruction } from './getInstruction';
+import { listWarningTags } from './listWarningTags';
+import { RunStepCard } from './RunStepCard';
 import { WaitCountdown } from './WaitCountdown';
 
 const MAX_RING_SIZE = 300;
 
-function getInstruction(run: Run, willNotify: boolean): string {
-  if (run.status === 'waiting') {
-    return willNotify
-      ? 'Let it sink in. We’ll tell you when it’s time.'
-      : 'Let it sink in, and watch the timer here.';
-  }
-  if (!getNextStep(run)) return 'Apply it, and you’re done.';
-  const { waitSec } = getCurrentStep(run);
-  return waitSec === 0
-    ? 'Apply it, then go straight on.'
-    : `Apply it, then tap Next to wait ${formatWait(waitSec)}.`;
-}
-
 export function CurrentStep({ run }: { run: Run }): ReactElement {
   const isGranted = useNotificationStore(({ access }) => access?.permission === 'granted');
   const isEnabled = useSettingsStore(({ settings }) => settings.areNotificationsEnabled);
+  const products = useProductStore((state) => state.products);
+  const warningTags = useMemo(() => listWarningTags(run, products), [products, run]);
   const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().height * 0.32);
   const step = getCurrentStep(run);
   const nextStep = getNextStep(run);
   const instruction = getInstruction(run, isGranted && isEnabled);
-  useAnnouncement(`${step.product.name}. ${instruction}`);
+  useAnnouncement(
+    [step.product.name, ...warningTags.map(({ label }) => label), instruction].join('. '),
+  );
 
   return (
     <>
@@ -52,13 +46,20 @@ export function CurrentStep({ run }: { run: Run }): ReactElement {
           <AppText role="heading" variant="display" align="center" style={styles.name}>
             {step.product.name}
           </AppText>
+          {warningTags.length > 0 && (
+            <WrappingRow gap={SPACING.xs} style={styles.tags}>
+              {warningTags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+              ))}
+            </WrappingRow>
+          )}
           <AppText color="textOnSky" align="center">
             {instruction}
           </AppText>
         </View>
       </View>
       {run.status === 'waiting' && <NotificationNotice isNeeded />}
-      {nextStep && <StepCard product={nextStep.product} caption="Up next" />}
+      {nextStep && <RunStepCard product={nextStep.product} caption="Up next" />}
     </>
   );
 }
@@ -66,5 +67,6 @@ export function CurrentStep({ run }: { run: Run }): ReactElement {
 const styles = StyleSheet.create({
   step: { gap: SPACING.xxl, paddingTop: '10%', paddingBottom: SPACING.lg },
   text: { gap: SPACING.xs },
+  tags: { justifyContent: 'center', paddingVertical: SPACING.xs },
   name: { fontSize: 24, lineHeight: 30 },
 });

@@ -7,13 +7,18 @@ import { Icon } from '@/components/base/Icon';
 import { Screen } from '@/components/base/Screen';
 import { useAnnouncement } from '@/components/base/useAnnouncement';
 import { CountdownRing } from '@/components/chart/CountdownRing';
+import { getWeekday } from '@/domain/calendar/localDate';
+import { WEEKDAY_NAMES } from '@/domain/calendar/weekday';
 import type { Slot } from '@/domain/products/product';
+import { getRoutineMoment } from '@/domain/routine/getRoutineMoment';
+import { getJournalDate } from '@/domain/runner/getJournalDate';
 import type { Run } from '@/domain/runner/run';
 import { formatCount } from '@/domain/text/formatCount';
+import { useCurrentTime } from '@/store/useCurrentTime';
 import { SPACING } from '@/theme/metrics';
 
-import { SkyBackground } from './SkyBackground';
-import { StepCard } from './StepCard';
+import { RunBackground } from './RunBackground';
+import { RunStepCard } from './RunStepCard';
 
 const TITLES: Record<Slot, string> = { am: 'Morning routine done', pm: 'Evening routine done' };
 
@@ -29,14 +34,21 @@ function formatSummary({ steps, skippedProductIds }: Run): string {
   return skippedCount === 0 ? appliedText : `${appliedText}, ${skippedCount} skipped`;
 }
 
+function formatLogLabel(run: Run, now: Date): string {
+  const date = getJournalDate(run);
+  const dayName = date === getRoutineMoment(now).date ? 'today' : WEEKDAY_NAMES[getWeekday(date)];
+  return `Log ${dayName} in journal`;
+}
+
 export function FinishedRunView({ run, onLog, onClose }: FinishedRunViewProps): ReactElement {
+  const now = useCurrentTime();
   useAnnouncement(TITLES[run.slot]);
   return (
     <Screen
-      background={<SkyBackground slot={run.slot} />}
+      background={<RunBackground slot={run.slot} />}
       footer={
         <>
-          <Button label="Log today in journal" icon="book-outline" onPress={onLog} />
+          <Button label={formatLogLabel(run, now)} icon="book-outline" onPress={onLog} />
           <Button label="Done" variant="translucent" onPress={onClose} />
         </>
       }
@@ -57,7 +69,7 @@ export function FinishedRunView({ run, onLog, onClose }: FinishedRunViewProps): 
       {run.steps.map(({ product }) => {
         const isSkipped = run.skippedProductIds.includes(product.id);
         return (
-          <StepCard
+          <RunStepCard
             key={product.id}
             product={product}
             caption={isSkipped ? 'Skipped' : 'Applied'}

@@ -14,7 +14,7 @@ export function PermissionDialog({ isWaiting }: { isWaiting: boolean }): ReactEl
     setIsAnswered(true);
   }
 
-  function handleAllow(): void {
+  function allowNotifications(): void {
     closeDialog();
     void requestPermission();
   }
@@ -27,7 +27,7 @@ export function PermissionDialog({ isWaiting }: { isWaiting: boolean }): ReactEl
       title="Know when the wait is over"
       message="Put your phone down while each layer sinks in. Dewlayer sends a notification when it’s time for the next one."
       actions={[
-        { label: 'Allow notifications', onPress: handleAllow },
+        { label: 'Allow notifications', onPress: allowNotifications },
         { label: 'Not now', variant: 'text', onPress: closeDialog },
       ]}
     />

@@ -5,7 +5,8 @@ import { Button } from '@/components/base/Button';
 import { Screen } from '@/components/base/Screen';
 import { ScreenTheme } from '@/components/base/ScreenTheme';
 import { MessageState } from '@/components/state/MessageState';
-import type { Run } from '@/domain/runner/run';
+import { getJournalDate } from '@/domain/runner/getJournalDate';
+import { listUnskippedProductIds, type Run } from '@/domain/runner/run';
 import { useRunnerStore, useUpgradeStore } from '@/store/appContext';
 
 import { ActiveRunView } from './ActiveRunView';
@@ -23,13 +24,17 @@ export function RoutineRunnerScreen({
     navigation.goBack();
   }
 
-  function openJournalEntry({ date, skippedProductIds }: Run): void {
-    requirePro('journal', () => navigation.replace('JournalEntry', { date, skippedProductIds }));
+  function openJournalEntry(finishedRun: Run): void {
+    const params = {
+      date: getJournalDate(finishedRun),
+      appliedRoutine: { slot: finishedRun.slot, productIds: listUnskippedProductIds(finishedRun) },
+    };
+    requirePro('journal', () => navigation.replace('JournalEntry', params));
   }
 
   if (!run) {
     return (
-      <Screen footer={<Button label="Back to your routine" onPress={closeRunner} />}>
+      <Screen footer={<Button label="Back to my routine" onPress={closeRunner} />}>
         <MessageState
           icon="hourglass-outline"
           title="This routine has ended"

@@ -9,16 +9,18 @@ import { createThemedStyles } from '@/theme/theme';
 
 interface RunHeaderProps {
   run: Run;
+  /** Leaves the screen. The run continues. */
+  onBack: () => void;
   onStop: () => void;
 }
 
-export function RunHeader({ run, onStop }: RunHeaderProps): ReactElement {
+export function RunHeader({ run, onBack, onStop }: RunHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <>
       <Header
-        isCompact
         title={`Step ${run.stepIndex + 1} of ${run.steps.length}`}
+        onBack={onBack}
         action={<Button label="Stop" variant="translucent" size="small" onPress={onStop} />}
       />
       <View aria-hidden style={styles.segments}>

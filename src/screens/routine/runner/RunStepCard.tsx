@@ -7,13 +7,13 @@ import type { ProductSummary } from '@/domain/products/product';
 import { RADII, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
-interface StepCardProps {
+interface RunStepCardProps {
   product: ProductSummary;
   caption: string;
   trailing?: ReactNode;
 }
 
-export function StepCard({ product, caption, trailing }: StepCardProps): ReactElement {
+export function RunStepCard({ product, caption, trailing }: RunStepCardProps): ReactElement {
   const styles = useStyles();
   return (
     <View accessible style={styles.card}>

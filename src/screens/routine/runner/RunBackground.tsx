@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Slot } from '@/domain/products/product';
 import { useTheme } from '@/theme/theme';
 
-export function SkyBackground({ slot }: { slot: Slot }): ReactElement {
+export function RunBackground({ slot }: { slot: Slot }): ReactElement {
   const { gradients } = useTheme();
   const colors = slot === 'am' ? gradients.morningSky : gradients.nightSky;
   return <LinearGradient colors={colors} style={StyleSheet.absoluteFill} />;
