@@ -5,6 +5,11 @@ import { MONDAY_EVENING, openApp, pressButton } from './app';
 /** Runs the dev `controls`, then goes from Monday evening's banner to "Fix my week". */
 export async function openSchedulePreview(page: Page, ...controls: string[]) {
   await openApp(page, { time: MONDAY_EVENING, controls });
+  await pressFixMyWeek(page);
+}
+
+/** Starts on the Routine tab, which must show an avoid finding. */
+export async function pressFixMyWeek(page: Page) {
   await pressButton(page, /\d Avoid/);
   await page
     .getByRole('button', { name: /^Fix my week/ })

@@ -54,7 +54,7 @@ export function createProductListArbitrary({
 }
 
 /** Generates a product list and a permutation of it. */
-export function withPermutation(
+export function createPermutationArbitrary(
   productListArbitrary: fc.Arbitrary<Product[]>,
 ): fc.Arbitrary<[Product[], Product[]]> {
   return productListArbitrary.chain((products) =>

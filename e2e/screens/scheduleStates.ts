@@ -1,13 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from '../app';
-import { openSchedulePreview, toggleDay } from '../scheduleActions';
+import { createNightlyRecord } from '../../test/createNightlyRecord';
+import { stringifyBackup } from '../../test/stringifyBackup';
+import { MONDAY_EVENING, openApp, openTab, pressButton } from '../app';
+import { chooseBackupFile } from '../chooseBackupFile';
+import { openSchedulePreview, pressFixMyWeek, toggleDay } from '../scheduleActions';
 import type { ScreenState } from './ScreenState';
 
 const SAMPLE_DATA = 'Load sample data';
 const ACID_NAME = 'Glycolic 7% Toner';
 
-function createState(
+const ANTIBIOTIC_PRODUCTS = [
+  createNightlyRecord('Clindamycin, Benzoyl Peroxide', { name: 'Acne Gel' }),
+  createNightlyRecord('Erythromycin'),
+  createNightlyRecord('Tretinoin', { isScheduleLocked: true }),
+];
+
+function createScheduleState(
   name: string,
   controls: string[],
   expectedText: string,
@@ -24,30 +33,52 @@ function createState(
 }
 
 export const scheduleStates: ScreenState[] = [
-  createState('plan', [SAMPLE_DATA], 'Nothing left to avoid'),
-  createState('longest-names', ['Load the longest names'], 'Nothing left to avoid'),
-  createState('prescription', ['Load a week with a prescription'], 'Your mornings', (page) =>
-    page.getByText('Planned around 1 product').scrollIntoViewIfNeeded(),
+  createScheduleState('plan', [SAMPLE_DATA], 'Nothing left to avoid'),
+  createScheduleState('longest-names', ['Load the longest names'], 'Nothing left to avoid'),
+  createScheduleState(
+    'prescription',
+    ['Load a week with a prescription'],
+    'Your mornings',
+    (page) => page.getByText('Planned around 1 product').scrollIntoViewIfNeeded(),
   ),
-  createState('edit-conflict', [SAMPLE_DATA], 'The days you picked overlap', (page) =>
+  createScheduleState('edit-conflict', [SAMPLE_DATA], 'The days you picked overlap', (page) =>
     toggleDay(page, 'Monday', ACID_NAME),
   ),
-  createState('no-days', [SAMPLE_DATA], 'Choose at least one day.', async (page) => {
+  createScheduleState('no-days', [SAMPLE_DATA], 'Choose at least one day.', async (page) => {
     while ((await listCheckedAcidDays(page).count()) > 0) {
       await listCheckedAcidDays(page).first().click();
     }
   }),
-  createState('partly-fixable', ['Load a partly fixable week'], 'to fix the rest'),
-  createState('unfixable', ['Load an unfixable week'], 'New days alone'),
-  createState('nothing-to-fix', ['Load an unfixable week'], 'Nothing to fix', async (page) => {
-    await pressButton(page, `Edit ${ACID_NAME}`);
-    await pressButton(page, 'Delete product');
-    await pressButton(page, 'Delete');
-  }),
-  createState('save-failed', [SAMPLE_DATA, 'Make writes fail'], "Couldn't save", (page) =>
+  createScheduleState('partly-fixable', ['Load a partly fixable week'], 'to fix the rest'),
+  createScheduleState('unfixable', ['Load an unfixable week'], 'New days alone'),
+  {
+    name: 'schedule-antibiotics',
+    open: async (page) => {
+      await openApp(page, { time: MONDAY_EVENING });
+      await openTab(page, 'Settings');
+      await chooseBackupFile(page, stringifyBackup({ products: ANTIBIOTIC_PRODUCTS }));
+      await pressButton(page, 'Replace my data');
+      await expect(page.getByText('Backup restored')).toBeVisible();
+      await page.clock.fastForward(15_000);
+      await openTab(page, 'Routine');
+      await pressFixMyWeek(page);
+      await page.getByText('Ask your prescriber about the antibiotics').scrollIntoViewIfNeeded();
+    },
+  },
+  createScheduleState(
+    'nothing-to-fix',
+    ['Load an unfixable week'],
+    'Nothing to fix',
+    async (page) => {
+      await pressButton(page, `Edit ${ACID_NAME}`);
+      await pressButton(page, 'Delete product');
+      await pressButton(page, 'Delete');
+    },
+  ),
+  createScheduleState('save-failed', [SAMPLE_DATA, 'Make writes fail'], "Couldn't save", (page) =>
     pressButton(page, 'Use this plan'),
   ),
-  createState('applied', [SAMPLE_DATA], 'Your week is updated', (page) =>
+  createScheduleState('applied', [SAMPLE_DATA], 'Your week is updated', (page) =>
     pressButton(page, 'Use this plan'),
   ),
 ];

@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { ProductRecord } from '@/domain/products/product';
-
-import { createProductRecord } from '../createProduct';
+import { createNightlyRecord } from '../createNightlyRecord';
 import {
   advanceTime,
   createFakeServices,
@@ -13,14 +11,10 @@ import {
   typeText,
 } from '../renderApp';
 
-function createNightly(ingredientsText: string, fields: Partial<ProductRecord> = {}) {
-  return createProductRecord({ name: ingredientsText, ingredientsText, usage: 'pm', ...fields });
-}
-
-const retinol = createNightly('Retinol');
-const acid = createNightly('Glycolic Acid');
-const tretinoin = createNightly('Tretinoin', { isScheduleLocked: true });
-const peroxide = createNightly('Benzoyl Peroxide', { usage: 'both' });
+const retinol = createNightlyRecord('Retinol');
+const acid = createNightlyRecord('Glycolic Acid');
+const tretinoin = createNightlyRecord('Tretinoin', { isScheduleLocked: true });
+const peroxide = createNightlyRecord('Benzoyl Peroxide', { usage: 'both' });
 
 async function openPreview(products = [retinol, acid], services = createFakeServices()) {
   await renderApp({ products, services, time: MONDAY_EVENING });
@@ -79,13 +73,13 @@ describe('the proposed plan', () => {
   });
 
   test('names the routines that keep a caution', async () => {
-    await openPreview([tretinoin, peroxide, createNightly('Ascorbic Acid', { usage: 'am' })]);
+    await openPreview([tretinoin, peroxide, createNightlyRecord('Ascorbic Acid', { usage: 'am' })]);
 
     expect(screen.getByText(/Caution remains every morning/)).toBeOnTheScreen();
   });
 
   test('gives no all-clear while a product is not checked', async () => {
-    await openPreview([retinol, acid, createNightly('', { name: 'Cream' })]);
+    await openPreview([retinol, acid, createNightlyRecord('', { name: 'Cream' })]);
 
     expect(screen.queryByText('Nothing left to avoid')).toBeNull();
     expect(screen.getByText(/couldn’t check the ingredients of 1 product/)).toBeOnTheScreen();
@@ -199,12 +193,20 @@ describe('a finding that cannot be removed', () => {
   test.each([
     [/no free morning or night/, [tretinoin, acid]],
     [/both stay put/, [tretinoin, { ...acid, isScheduleLocked: true }]],
-    [/two antibiotics/, [createNightly('Clindamycin'), createNightly('Erythromycin')]],
+    [/two antibiotics/, [createNightlyRecord('Clindamycin'), createNightlyRecord('Erythromycin')]],
   ])('is explained with %s, and there is no plan to apply', async (expectedText, products) => {
     await openPreview(products);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Use this plan' })).toBeNull();
+  });
+
+  test('is explained by the antibiotic conflict that holds one of its products', async () => {
+    const combinationGel = createNightlyRecord('Clindamycin, Benzoyl Peroxide');
+
+    await openPreview([combinationGel, createNightlyRecord('Erythromycin'), tretinoin]);
+
+    expect(screen.getByText(/also clashes with another antibiotic/)).toBeOnTheScreen();
   });
 
   test('is shown beside the changes that fix the other findings', async () => {
@@ -215,7 +217,7 @@ describe('a finding that cannot be removed', () => {
   });
 
   test('leads to the product, and there is nothing to fix once its clash is gone', async () => {
-    await openPreview([tretinoin, createNightly('Glycolic Acid', { name: 'Toner' })]);
+    await openPreview([tretinoin, createNightlyRecord('Glycolic Acid', { name: 'Toner' })]);
 
     await press('Edit Toner');
     await typeText('Ingredients', 'Aqua, Glycerin');

@@ -47,9 +47,9 @@ function indexByActive(products: readonly Product[]): Map<ActiveKey, Product[]> 
   const productsByActive = new Map<ActiveKey, Product[]>();
   for (const product of [...products].sort(compareProductNames)) {
     for (const active of product.actives) {
-      const holders = productsByActive.get(active) ?? [];
-      holders.push(product);
-      productsByActive.set(active, holders);
+      const productsWithActive = productsByActive.get(active) ?? [];
+      productsWithActive.push(product);
+      productsByActive.set(active, productsWithActive);
     }
   }
   return productsByActive;

@@ -15,6 +15,7 @@ export interface RoutineKey {
 export type RoutineSet = number;
 
 export const NO_ROUTINES: RoutineSet = 0;
+export const ALL_EVENINGS: RoutineSet = toRoutineSet('pm', WEEKDAYS);
 
 export function toRoutineSet(slot: Slot, weekdays: readonly Weekday[]): RoutineSet {
   const firstBit = slot === 'am' ? 0 : WEEKDAYS.length;

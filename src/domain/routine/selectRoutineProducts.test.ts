@@ -4,7 +4,7 @@ import { createProduct } from '../../../test/createProduct';
 import {
   createProductListArbitrary,
   routineKeyArbitrary,
-  withPermutation,
+  createPermutationArbitrary,
 } from '../../../test/productArbitraries';
 import { CATEGORIES, type Product, type Slot, SLOTS } from '../products/product';
 import { selectRoutineProducts } from './selectRoutineProducts';
@@ -61,7 +61,7 @@ describe('layering order', () => {
   });
 
   test('does not depend on the order in which products were added', () => {
-    const listsArbitrary = withPermutation(createProductListArbitrary());
+    const listsArbitrary = createPermutationArbitrary(createProductListArbitrary());
     fc.assert(
       fc.property(listsArbitrary, routineKeyArbitrary, ([products, permutation], routineKey) => {
         expect(selectRoutineProducts(permutation, routineKey)).toEqual(

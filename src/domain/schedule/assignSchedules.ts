@@ -9,10 +9,10 @@ import {
 } from './conflictGraph';
 import { rankSchedules } from './rankSchedules';
 import { reserveBySearch } from './reserveRoutines';
-import { exceedsUsualFrequency, suitsMorning } from './scheduleLimits';
+import { exceedsUsualFrequency, isMorningCompatible } from './scheduleLimits';
 
 /** A plan in progress. It has no conflict at any point. */
-interface Draft {
+interface PartialPlan {
   /** The final routines of each decided node, and one reserved routine for each pending node. */
   assignment: Assignment;
   pendingNodes: Set<ProductNode>;
@@ -24,20 +24,20 @@ interface Draft {
  */
 export function assignSchedules(reservations: Assignment, startWeekday: Weekday): Assignment {
   const nodes = [...reservations.keys()];
-  let draft: Draft = { assignment: reservations, pendingNodes: new Set(nodes) };
+  let plan: PartialPlan = { assignment: reservations, pendingNodes: new Set(nodes) };
 
   // A product that suits the morning can move there and lose no day, so it is decided last.
-  const eveningNodes = nodes.filter(({ product }) => !suitsMorning(product));
-  const morningNodes = nodes.filter(({ product }) => suitsMorning(product));
+  const eveningNodes = nodes.filter(({ product }) => !isMorningCompatible(product));
+  const morningNodes = nodes.filter(({ product }) => isMorningCompatible(product));
   for (const group of [eveningNodes, morningNodes]) {
     for (const node of listNodesToKeep(group)) {
-      draft = tryAssignRoutines(draft, node, node.currentRoutines) ?? draft;
+      plan = tryAssignRoutines(plan, node, node.currentRoutines) ?? plan;
     }
-    for (const node of listNodesToReschedule(group, draft)) {
-      draft = assignBestSchedule(draft, node, startWeekday);
+    for (const node of listNodesToReschedule(group, plan)) {
+      plan = assignBestSchedule(plan, node, startWeekday);
     }
   }
-  return draft.assignment;
+  return plan.assignment;
 }
 
 /** Keeping the nodes with the fewest conflicts first leaves the most products unchanged. */
@@ -58,32 +58,38 @@ function listNodesToKeep(nodes: ProductNode[]): ProductNode[] {
 }
 
 /** The nodes that need the fewest days go first, so that frequent ones fill in around them. */
-function listNodesToReschedule(nodes: ProductNode[], draft: Draft): ProductNode[] {
+function listNodesToReschedule(nodes: ProductNode[], plan: PartialPlan): ProductNode[] {
   return nodes
-    .filter((node) => draft.pendingNodes.has(node))
+    .filter((node) => plan.pendingNodes.has(node))
     .sort((left, right) => left.maxDayCount - right.maxDayCount);
 }
 
-function assignBestSchedule(draft: Draft, node: ProductNode, startWeekday: Weekday): Draft {
+function assignBestSchedule(
+  plan: PartialPlan,
+  node: ProductNode,
+  startWeekday: Weekday,
+): PartialPlan {
   const getDecidedRoutines = (neighbor: ProductNode): RoutineSet =>
-    draft.pendingNodes.has(neighbor)
-      ? NO_ROUTINES
-      : getAssignedRoutines(neighbor, draft.assignment);
+    plan.pendingNodes.has(neighbor) ? NO_ROUTINES : getAssignedRoutines(neighbor, plan.assignment);
   for (const { routines } of rankSchedules(node, getDecidedRoutines, startWeekday)) {
-    const nextDraft = tryAssignRoutines(draft, node, routines);
-    if (nextDraft) return nextDraft;
+    const nextPlan = tryAssignRoutines(plan, node, routines);
+    if (nextPlan) return nextPlan;
   }
   throw new Error(`The reserved routine of product ${node.product.id} is not a valid candidate.`);
 }
 
 /** Returns null when `routines` causes a conflict, or leaves a pending node without a routine. */
-function tryAssignRoutines(draft: Draft, node: ProductNode, routines: RoutineSet): Draft | null {
-  const blockers = findBlockingNeighbors(node, routines, draft.assignment);
-  if (blockers.some((blocker) => !draft.pendingNodes.has(blocker))) return null;
+function tryAssignRoutines(
+  plan: PartialPlan,
+  node: ProductNode,
+  routines: RoutineSet,
+): PartialPlan | null {
+  const blockers = findBlockingNeighbors(node, routines, plan.assignment);
+  if (blockers.some((blocker) => !plan.pendingNodes.has(blocker))) return null;
 
-  const pendingNodes = new Set(draft.pendingNodes);
+  const pendingNodes = new Set(plan.pendingNodes);
   pendingNodes.delete(node);
-  const assignment = new Map(draft.assignment).set(node, routines);
+  const assignment = new Map(plan.assignment).set(node, routines);
   if (blockers.length === 0) return { assignment, pendingNodes };
 
   const reassignment = reserveBySearch([...pendingNodes], assignment);

@@ -53,11 +53,16 @@ export function buildMovableNodes(
   }
 
   const conflictingProducts = collectProducts(conflicts);
-  const antibiotics = collectProducts(conflicts.filter(({ rule }) => needsPrescriber(rule)));
+  const antibiotics = findConflictingAntibiotics(conflicts);
   return [...nodes.values()]
     .filter(({ product }) => conflictingProducts.has(product))
     .filter(({ product }) => !hasFixedSchedule(product) && !antibiotics.has(product))
     .sort((left, right) => compareProductNames(left.product, right.product));
+}
+
+/** Returns the products in a conflict between two antibiotics. A plan never changes them. */
+export function findConflictingAntibiotics(conflicts: readonly WeekConflict[]): Set<Product> {
+  return collectProducts(conflicts.filter(({ rule }) => needsPrescriber(rule)));
 }
 
 export function getAssignedRoutines(node: ProductNode, assignment: Assignment): RoutineSet {

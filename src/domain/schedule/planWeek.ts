@@ -1,12 +1,12 @@
 import { type Weekday, WEEKDAYS } from '../calendar/weekday';
 import type { Product } from '../products/product';
 import {
+  ALL_EVENINGS,
   countRoutines,
   haveCommonRoutine,
   listRoutines,
   NO_ROUTINES,
   type RoutineSet,
-  toRoutineSet,
 } from '../routine/routineSet';
 import { assignSchedules } from './assignSchedules';
 import {
@@ -40,7 +40,7 @@ export function planWeek(
   const changedProducts = new Map(
     [...assignment]
       .filter(([node, routines]) => routines !== node.currentRoutines)
-      .map(([{ product }, routines]) => [product, withRoutines(product, routines)]),
+      .map(([{ product }, routines]) => [product, applyRoutines(product, routines)]),
   );
   return products.map((product) => changedProducts.get(product) ?? product);
 }
@@ -59,9 +59,8 @@ function relaxUnresolvableEdges(reservations: Assignment): void {
 
 /** A rescheduled AHA stays in the morning only when no evening could be reserved for it. */
 function restrictAcidsToEvenings(reservations: Assignment): void {
-  const allEvenings = toRoutineSet('pm', WEEKDAYS);
   for (const [node, routine] of reservations) {
-    if (node.product.actives.includes('aha') && haveCommonRoutine(routine, allEvenings)) {
+    if (node.product.actives.includes('aha') && haveCommonRoutine(routine, ALL_EVENINGS)) {
       node.allowedSlots = ['pm'];
     }
   }
@@ -103,7 +102,7 @@ function countPlanCautions(assignment: Assignment): number {
 }
 
 /** `routines` is a ScheduleCandidate's, so it lies within one slot. */
-function withRoutines(product: Product, routines: RoutineSet): Product {
+function applyRoutines(product: Product, routines: RoutineSet): Product {
   const routineKeys = listRoutines(routines);
   return {
     ...product,

@@ -1,6 +1,7 @@
 import { type Weekday, WEEKDAYS } from '../calendar/weekday';
 import { getProductSlots } from '../routine/getProductSlots';
 import {
+  ALL_EVENINGS,
   countRoutines,
   haveCommonRoutine,
   intersectRoutines,
@@ -9,13 +10,10 @@ import {
   NO_ROUTINES,
   type RoutineSet,
   subtractRoutines,
-  toRoutineSet,
 } from '../routine/routineSet';
 import type { ProductNode } from './conflictGraph';
 import { SCHEDULE_CANDIDATES, type ScheduleCandidate } from './scheduleCandidates';
 import { hasRetinoidOrAha } from './scheduleLimits';
-
-const ALL_EVENINGS = toRoutineSet('pm', WEEKDAYS);
 
 /** Returns the final routines of a neighbor, or none while its schedule is undecided. */
 type GetRoutines = (neighbor: ProductNode) => RoutineSet;

@@ -34,7 +34,7 @@ export function reserveBySearch(
   if (nodes.length > MAX_SEARCH_SIZE) return null;
   const reservations = new Map(assignment);
   for (const node of nodes) reservations.set(node, NO_ROUTINES);
-  return backtrack(nodes, reservations) ? reservations : null;
+  return searchReservations(nodes, reservations) ? reservations : null;
 }
 
 /**
@@ -62,7 +62,7 @@ export function reserveGreedily(nodes: readonly ProductNode[]): Assignment {
 }
 
 /** Fills `reservations` for `nodes`, starting with the node that has the fewest free routines. */
-function backtrack(nodes: readonly ProductNode[], reservations: Assignment): boolean {
+function searchReservations(nodes: readonly ProductNode[], reservations: Assignment): boolean {
   const [next, ...remaining] = nodes
     .map((node) => ({ node, freeRoutines: listFreeRoutines(node, reservations) }))
     .sort((left, right) => left.freeRoutines.length - right.freeRoutines.length);
@@ -77,7 +77,7 @@ function backtrack(nodes: readonly ProductNode[], reservations: Assignment): boo
     triedSignatures.add(signature);
 
     reservations.set(next.node, routine);
-    if (backtrack(remainingNodes, reservations)) return true;
+    if (searchReservations(remainingNodes, reservations)) return true;
   }
   reservations.set(next.node, NO_ROUTINES);
   return false;

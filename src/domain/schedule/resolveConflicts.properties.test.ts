@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createProductListArbitrary, withPermutation } from '../../../test/productArbitraries';
+import {
+  createProductListArbitrary,
+  createPermutationArbitrary,
+} from '../../../test/productArbitraries';
 import { WEEKDAYS } from '../calendar/weekday';
 import type { ActiveKey } from '../ingredients/activeKey';
 import { type Finding, findInteractions, getFindingKey } from '../interactions/findInteractions';
@@ -49,11 +52,13 @@ function isMovable(product: Product, findings: Finding[]): boolean {
 }
 
 function mayUseMorning(product: Product): boolean {
-  const hasAny = (...keys: ActiveKey[]) => keys.some((key) => product.actives.includes(key));
+  const hasAnyActive = (...keys: ActiveKey[]) => keys.some((key) => product.actives.includes(key));
   const isSleepingMask = product.category === 'mask' && product.name === 'Overnight';
   return (
     listUses(product).some(({ slot }) => slot === 'am') ||
-    (hasAny('benzoyl_peroxide', 'vitamin_c') && !hasAny('retinoid', 'aha') && !isSleepingMask)
+    (hasAnyActive('benzoyl_peroxide', 'vitamin_c') &&
+      !hasAnyActive('retinoid', 'aha') &&
+      !isSleepingMask)
   );
 }
 
@@ -179,11 +184,11 @@ test('a second run changes nothing', () => {
 });
 
 test('the plan does not depend on the order in which products were added', () => {
-  const planById = (products: Product[]) =>
+  const getPlannedProductsById = (products: Product[]) =>
     new Map(resolveConflicts(products).products.map((product) => [product.id, product]));
   fc.assert(
-    fc.property(withPermutation(anyListArbitrary), ([products, permutation]) => {
-      expect(planById(permutation)).toEqual(planById(products));
+    fc.property(createPermutationArbitrary(anyListArbitrary), ([products, permutation]) => {
+      expect(getPlannedProductsById(permutation)).toEqual(getPlannedProductsById(products));
     }),
   );
 });

@@ -1,14 +1,11 @@
-import { createProduct } from '../../../test/createProduct';
+import { createNightlyRecord } from '../../../test/createNightlyRecord';
 import { formatWeekdays } from '../calendar/weekday';
-import type { Product, ProductRecord } from '../products/product';
+import { buildProduct } from '../products/buildProduct';
+import type { ProductRecord } from '../products/product';
 import { resolveConflicts } from './resolveConflicts';
 
-/** Returns a nightly product whose name is its ingredient list. */
-function createNightly(ingredientsText: string, fields: Partial<ProductRecord> = {}): Product {
-  return createProduct({ name: ingredientsText, ingredientsText, usage: 'pm', ...fields });
-}
-
-function planSchedules(...products: Product[]): string[] {
+function planSchedules(...records: ProductRecord[]): string[] {
+  const products = records.map(buildProduct);
   return resolveConflicts(products).products.map((product, index) => {
     if (product === products[index]) return 'unchanged';
     const days = product.weekdays.length === 7 ? 'daily' : formatWeekdays(product.weekdays, 1);
@@ -16,14 +13,15 @@ function planSchedules(...products: Product[]): string[] {
   });
 }
 
-function getUnresolvedReasons(...products: Product[]): string[] {
-  return resolveConflicts(products).unresolvedFindings.map(({ reason }) => reason);
+function getUnresolvedReasons(...records: ProductRecord[]): string[] {
+  const { unresolvedFindings } = resolveConflicts(records.map(buildProduct));
+  return unresolvedFindings.map(({ reason }) => reason);
 }
 
-const retinol = createNightly('Retinol');
-const acid = createNightly('Glycolic Acid');
-const tretinoin = createNightly('Tretinoin', { isScheduleLocked: true });
-const peroxide = createNightly('Benzoyl Peroxide', { usage: 'both' });
+const retinol = createNightlyRecord('Retinol');
+const acid = createNightlyRecord('Glycolic Acid');
+const tretinoin = createNightlyRecord('Tretinoin', { isScheduleLocked: true });
+const peroxide = createNightlyRecord('Benzoyl Peroxide', { usage: 'both' });
 
 describe('retinoids and AHAs', () => {
   test('become four retinoid nights, two acid nights and a rest night', () => {
@@ -50,7 +48,7 @@ describe('retinoids and AHAs', () => {
     ]);
   });
 
-  test('an acid on six nights is cut back instead of leaving the retinoid one night', () => {
+  test('an acid on six nights is reduced instead of leaving the retinoid one night', () => {
     expect(planSchedules(retinol, { ...acid, weekdays: [1, 2, 3, 4, 5, 6] })).toEqual([
       'pm Mon, Wed, Fri, Sun',
       'pm Tue, Sat',
@@ -72,13 +70,13 @@ describe('retinoids and AHAs', () => {
   });
 
   test('two acids share the two acid nights, which are not consecutive', () => {
-    const [, ...acidSchedules] = planSchedules(retinol, acid, createNightly('Mandelic Acid'));
+    const [, ...acidSchedules] = planSchedules(retinol, acid, createNightlyRecord('Mandelic Acid'));
 
     expect(acidSchedules).toEqual(['pm Sat', 'pm Mon']);
   });
 
   test('two retinoids get separate nights', () => {
-    expect(planSchedules(createNightly('Retinal'), retinol, acid)).toEqual([
+    expect(planSchedules(createNightlyRecord('Retinal'), retinol, acid)).toEqual([
       'pm Wed, Sun',
       'pm Mon, Thu',
       'pm Tue, Sat',
@@ -99,14 +97,13 @@ describe('benzoyl peroxide', () => {
   });
 
   test('takes the morning and leaves the evening to hydroquinone', () => {
-    expect(planSchedules(peroxide, createNightly('Hydroquinone', { usage: 'both' }))).toEqual([
-      'am daily',
-      'pm daily',
-    ]);
+    expect(planSchedules(peroxide, createNightlyRecord('Hydroquinone', { usage: 'both' }))).toEqual(
+      ['am daily', 'pm daily'],
+    );
   });
 
   test('does not move into a morning conflict', () => {
-    const morningDapsone = createNightly('Dapsone', { usage: 'am', weekdays: [0, 6] });
+    const morningDapsone = createNightlyRecord('Dapsone', { usage: 'am', weekdays: [0, 6] });
 
     expect(planSchedules(tretinoin, { ...peroxide, usage: 'pm' }, morningDapsone)).toEqual([
       'unchanged',
@@ -118,7 +115,7 @@ describe('benzoyl peroxide', () => {
 
 describe('among equal plans', () => {
   test('an acid avoids the nights of another exfoliant', () => {
-    const salicylic = createNightly('Salicylic Acid', { weekdays: [2, 0] });
+    const salicylic = createNightlyRecord('Salicylic Acid', { weekdays: [2, 0] });
 
     expect(planSchedules({ ...tretinoin, weekdays: [1, 3, 5] }, acid, salicylic)).toEqual([
       'unchanged',
@@ -128,7 +125,7 @@ describe('among equal plans', () => {
   });
 
   test('an acid avoids the night of a clay mask that has no active', () => {
-    const clayMask = createNightly('Kaolin', { category: 'mask', weekdays: [6] });
+    const clayMask = createNightlyRecord('Kaolin', { category: 'mask', weekdays: [6] });
 
     expect(planSchedules({ ...tretinoin, weekdays: [1, 3, 5] }, acid, clayMask)).toEqual([
       'unchanged',
@@ -138,14 +135,14 @@ describe('among equal plans', () => {
   });
 
   test('the rest night is the night of a weekly exfoliant', () => {
-    const salicylic = createNightly('Salicylic Acid', { weekdays: [0] });
+    const salicylic = createNightlyRecord('Salicylic Acid', { weekdays: [0] });
 
     expect(planSchedules(retinol, acid, salicylic).join()).not.toContain('Sun');
   });
 
   test('one retinoid moves instead of two acids', () => {
     const products = ['Retinol', 'Glycolic Acid', 'Mandelic Acid'].map((ingredientsText) =>
-      createNightly(ingredientsText, { weekdays: [6] }),
+      createNightlyRecord(ingredientsText, { weekdays: [6] }),
     );
 
     expect(planSchedules(...products)).toEqual(['pm Sun', 'unchanged', 'unchanged']);
@@ -153,7 +150,7 @@ describe('among equal plans', () => {
 });
 
 describe('unresolved findings', () => {
-  const antibiotics = [createNightly('Clindamycin'), createNightly('Erythromycin')];
+  const antibiotics = [createNightlyRecord('Clindamycin'), createNightlyRecord('Erythromycin')];
 
   test('two unlocked antibiotics are not rescheduled', () => {
     expect(planSchedules(...antibiotics)).toEqual(['unchanged', 'unchanged']);
@@ -161,6 +158,27 @@ describe('unresolved findings', () => {
 
   test('two antibiotics need a prescriber', () => {
     expect(getUnresolvedReasons(...antibiotics)).toEqual(['needsPrescriber']);
+  });
+
+  describe('of an antibiotic gel with benzoyl peroxide, beside erythromycin and tretinoin', () => {
+    const gel = createNightlyRecord('Clindamycin, Benzoyl Peroxide');
+    const otherProducts = [createNightlyRecord('Erythromycin'), tretinoin];
+
+    test('are attributed to the antibiotic conflict when the gel could otherwise move', () => {
+      expect(getUnresolvedReasons(gel, ...otherProducts).sort()).toEqual([
+        'heldByAntibioticConflict',
+        'needsPrescriber',
+      ]);
+    });
+
+    test('are attributed to fixed schedules when the gel is locked', () => {
+      const lockedGel = { ...gel, isScheduleLocked: true };
+
+      expect(getUnresolvedReasons(lockedGel, ...otherProducts).sort()).toEqual([
+        'fixedSchedules',
+        'needsPrescriber',
+      ]);
+    });
   });
 
   test('two locked products have fixed schedules', () => {
@@ -183,7 +201,7 @@ describe('unresolved findings', () => {
 
   test('eight products that all conflict leave one finding in seven evenings', () => {
     const products = Array.from({ length: 8 }, (_, index) =>
-      createNightly('Retinol, Glycolic Acid', { id: `blend-${index}` }),
+      createNightlyRecord('Retinol, Glycolic Acid', { id: `blend-${index}` }),
     );
 
     expect(getUnresolvedReasons(...products)).toEqual(['noFreeRoutine']);
@@ -192,7 +210,7 @@ describe('unresolved findings', () => {
 
 test('resolves 200 conflicting products', () => {
   const products = Array.from({ length: 50 }, (_, index) =>
-    [retinol, acid, peroxide, createNightly('Hydroquinone')].map((product) => ({
+    [retinol, acid, peroxide, createNightlyRecord('Hydroquinone')].map((product) => ({
       ...product,
       id: `${product.id}-${index}`,
     })),

@@ -1,4 +1,5 @@
 import type { Product } from '../products/product';
+import { findConflictingAntibiotics } from './conflictGraph';
 import { findWeekConflicts, type WeekConflict } from './findWeekConflicts';
 import { planWeek } from './planWeek';
 import { hasFixedSchedule, needsPrescriber } from './scheduleLimits';
@@ -7,9 +8,11 @@ import { hasFixedSchedule, needsPrescriber } from './scheduleLimits';
  * Why a plan leaves a finding:
  * - `needsPrescriber`: it is between two antibiotics.
  * - `fixedSchedules`: both products are locked or are sun protection.
+ * - `heldByAntibioticConflict`: a product is movable, except that it has a `needsPrescriber` finding.
  * - `noFreeRoutine`: every routine that a product may take has a conflict.
  */
-export type UnresolvedReason = 'needsPrescriber' | 'fixedSchedules' | 'noFreeRoutine';
+export type UnresolvedReason =
+  'needsPrescriber' | 'fixedSchedules' | 'heldByAntibioticConflict' | 'noFreeRoutine';
 
 export interface UnresolvedFinding extends WeekConflict {
   reason: UnresolvedReason;
@@ -39,13 +42,24 @@ export function resolveConflicts(products: readonly Product[]): WeekPlan {
     conflicts = nextConflicts;
   }
 
+  const conflictingAntibiotics = findConflictingAntibiotics(conflicts);
   return {
     products: plannedProducts,
-    unresolvedFindings: conflicts.map((conflict) => ({ ...conflict, reason: getReason(conflict) })),
+    unresolvedFindings: conflicts.map((conflict) => ({
+      ...conflict,
+      reason: getUnresolvedReason(conflict, conflictingAntibiotics),
+    })),
   };
 }
 
-function getReason({ rule, products }: WeekConflict): UnresolvedReason {
+function getUnresolvedReason(
+  { rule, products }: WeekConflict,
+  conflictingAntibiotics: ReadonlySet<Product>,
+): UnresolvedReason {
   if (needsPrescriber(rule)) return 'needsPrescriber';
-  return products.every(hasFixedSchedule) ? 'fixedSchedules' : 'noFreeRoutine';
+  const flexibleProducts = products.filter((product) => !hasFixedSchedule(product));
+  if (flexibleProducts.length === 0) return 'fixedSchedules';
+  return flexibleProducts.some((product) => conflictingAntibiotics.has(product))
+    ? 'heldByAntibioticConflict'
+    : 'noFreeRoutine';
 }

@@ -35,7 +35,7 @@ export function hasRetinoidOrAha({ actives }: Product): boolean {
   return actives.includes('retinoid') || actives.includes('aha');
 }
 
-export function suitsMorning(product: Product): boolean {
+export function isMorningCompatible(product: Product): boolean {
   return (
     (product.actives.includes('benzoyl_peroxide') || product.actives.includes('vitamin_c')) &&
     !hasRetinoidOrAha(product) &&
@@ -45,11 +45,11 @@ export function suitsMorning(product: Product): boolean {
 
 /** Returns the slots that a plan may give to `product`, the preferred one first. */
 export function getAllowedSlots(product: Product): Slot[] {
-  if (suitsMorning(product)) return ['am', 'pm'];
+  if (isMorningCompatible(product)) return ['am', 'pm'];
   return getProductSlots(product).includes('am') ? ['pm', 'am'] : ['pm'];
 }
 
-/** A product for which this is true is cut back, rather than having others planned around it. */
+/** A product for which this is true is reduced, rather than having others planned around it. */
 export function exceedsUsualFrequency(product: Product): boolean {
   return (
     product.actives.includes('aha') &&
@@ -71,10 +71,10 @@ export function findMaskRoutines(product: Product, products: readonly Product[])
 export function getMaxDayCount(product: Product, products: readonly Product[]): number {
   const shares = PLANNED_DAY_COUNTS.filter(([active]) => product.actives.includes(active)).map(
     ([active, dayCount]) => {
-      const holders = products.filter(
+      const productsWithActive = products.filter(
         (other) => other.actives.includes(active) && !other.isPaused && !isSunProtection(other),
       );
-      return Math.max(1, Math.floor(dayCount / holders.length));
+      return Math.max(1, Math.floor(dayCount / productsWithActive.length));
     },
   );
   return Math.min(product.weekdays.length, ...shares);

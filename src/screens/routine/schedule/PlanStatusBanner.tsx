@@ -14,12 +14,12 @@ interface PlanStatusBannerProps {
 }
 
 export function PlanStatusBanner(props: PlanStatusBannerProps): ReactElement {
-  const status = getStatus(props);
+  const status = describePlanStatus(props);
   useAnnouncement(status.title);
   return <Banner {...status} />;
 }
 
-function getStatus({ draft, uncheckedCount }: PlanStatusBannerProps): BannerProps {
+function describePlanStatus({ draft, uncheckedCount }: PlanStatusBannerProps): BannerProps {
   const { changes, unresolvedFindings, editConflicts } = draft;
   const conflictCount = unresolvedFindings.length + editConflicts.length;
   const changeSummary = formatCount(changes.length, 'product changes', 'products change');

@@ -4,11 +4,12 @@ import type { StackScreenProps } from '@/app/routes';
 import { Button } from '@/components/base/Button';
 import { Header } from '@/components/base/Header';
 import { Screen } from '@/components/base/Screen';
-import { ErrorBanner, SAVE_FAILED_MESSAGE } from '@/components/state/ErrorBanner';
+import { ErrorBanner } from '@/components/state/ErrorBanner';
 import { MessageState } from '@/components/state/MessageState';
+import { SAVE_FAILED_MESSAGE } from '@/components/state/writeMessages';
 import { getUncheckedReason } from '@/domain/ingredients/getUncheckedReason';
 import { useDiscardGuard } from '@/screens/useDiscardGuard';
-import { useServices } from '@/store/appContext';
+import { useFirstWeekday } from '@/store/useFirstWeekday';
 
 import { PlanDetails } from './PlanDetails';
 import { formatUncheckedCount, PlanStatusBanner } from './PlanStatusBanner';
@@ -18,7 +19,7 @@ import { useScheduleDraft } from './useScheduleDraft';
 export function SchedulePreviewScreen({
   navigation,
 }: StackScreenProps<'SchedulePreview'>): ReactElement {
-  const firstWeekday = useServices().device.getFirstWeekday();
+  const firstWeekday = useFirstWeekday();
   const { savedProducts, isSaving, hasFailed, applyPlan } = useApplyPlan();
   const draft = useScheduleDraft(savedProducts);
   const { discardDialog, allowLeaving } = useDiscardGuard(draft.hasEdits);

@@ -8,12 +8,12 @@ import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
 import type { Weekday } from '@/domain/calendar/weekday';
-import { ACTIVE_LABELS } from '@/domain/ingredients/activeLabels';
 import { isSunProtection } from '@/domain/ingredients/isSunProtection';
 import type { Product } from '@/domain/products/product';
 import type { UnresolvedFinding, UnresolvedReason } from '@/domain/schedule/resolveConflicts';
 import { SPACING } from '@/theme/metrics';
 
+import { formatActivePair } from '../describeRoutine';
 import { formatRoutines } from './formatSchedule';
 
 const EXPLANATIONS: Record<UnresolvedReason, { cause: string; nextStep: string }> = {
@@ -24,6 +24,10 @@ const EXPLANATIONS: Record<UnresolvedReason, { cause: string; nextStep: string }
   fixedSchedules: {
     cause: 'We never move sun protection or a product with locked days, so both stay put.',
     nextStep: 'If either was prescribed, ask your prescriber. Otherwise unlock or pause one.',
+  },
+  heldByAntibioticConflict: {
+    cause: 'One of these also clashes with another antibiotic, so we leave its days as they are.',
+    nextStep: 'Ask your prescriber about the antibiotics first, then plan your week again.',
   },
   noFreeRoutine: {
     cause: 'We found no free morning or night that suits either one, so we can’t keep them apart.',
@@ -47,7 +51,7 @@ export function UnresolvedFindingCard({
     <Card>
       <View>
         <AppText role="heading" variant="heading">
-          {ACTIVE_LABELS[rule.a]} + {ACTIVE_LABELS[rule.b]}
+          {formatActivePair(rule)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           Still together {formatRoutines(routines, firstWeekday)}

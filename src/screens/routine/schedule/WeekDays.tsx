@@ -6,7 +6,7 @@ import { Icon } from '@/components/base/Icon';
 import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
 import { WEEKDAY_NAMES } from '@/domain/calendar/weekday';
 import { SPACING } from '@/theme/metrics';
-import { FONT_FAMILIES } from '@/theme/textStyles';
+import { FONT_NAME_BY_WEIGHT } from '@/theme/textStyles';
 import { createThemedStyles } from '@/theme/theme';
 
 import type { DaySummary } from './summarizeWeek';
@@ -132,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   labelledTile: { alignItems: 'center', gap: SPACING.xs },
-  tileLabel: { fontFamily: FONT_FAMILIES.regular, letterSpacing: -0.3 },
+  tileLabel: { fontFamily: FONT_NAME_BY_WEIGHT.regular, letterSpacing: -0.3 },
   list: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rowText: { flex: 1 },

@@ -14,7 +14,7 @@ export function formatRoutines(routines: RoutineSet, firstWeekday: Weekday): str
 }
 
 /**
- * Describes a schedule before and after a change. A daily product that is cut back gets a count,
+ * Describes a schedule before and after a change. A daily product that is reduced gets a count,
  * as in "4 nights a week". Any other gets its days, because the count may not have changed.
  */
 export function formatScheduleChange(
