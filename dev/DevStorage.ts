@@ -1,12 +1,15 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 
+import { waitForDuration } from '../test/waitForDuration';
+import { createMemoryStorage } from './createMemoryStorage';
+
 /** Wraps the real storage with switches that make it slow or make reads or writes fail. */
 export class DevStorage implements KeyValueStorage {
   shouldFailReads = false;
   shouldFailWrites = false;
   readDelayMs = 0;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(private storage: KeyValueStorage) {}
 
   getAllKeys: KeyValueStorage['getAllKeys'] = () => this.runRead(() => this.storage.getAllKeys());
 
@@ -26,8 +29,13 @@ export class DevStorage implements KeyValueStorage {
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }
 
+  /** Uses empty in-memory storage until the next reload, for data over the browser's quota. */
+  switchToMemory(): void {
+    this.storage = createMemoryStorage();
+  }
+
   private async runRead<Result>(read: () => Promise<Result>): Promise<Result> {
-    if (this.readDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.readDelayMs));
+    await waitForDuration(this.readDelayMs);
     if (this.shouldFailReads) throw new Error('shouldFailReads is on.');
     return read();
   }

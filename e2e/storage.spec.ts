@@ -31,7 +31,7 @@ test('a backup brings the data back after "Delete all data"', async ({ page }) =
 
 test('the data is intact after a failed read and a retry', async ({ page }) => {
   await openApp(page, { controls: ['Load sample data', 'Make reads fail'] });
-  await expect(page.getByRole('heading', { name: "Couldn't open your data" })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Couldn’t open your data' })).toBeVisible();
 
   await runDevControl(page, 'Stop these failures');
   await pressButton(page, 'Try again');

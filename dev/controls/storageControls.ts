@@ -1,6 +1,8 @@
 import { phoneDevice } from '@/services/device/phoneDevice';
 import { ROOT_KEY } from '@/storage/storageKeys';
 
+import { createOversizedJournal } from '../../test/createOversizedJournal';
+import { seedUserData } from '../seedUserData';
 import type { DevControlGroup } from './DevControl';
 
 const SLOW_READ_DELAY_MS = 3000;
@@ -19,6 +21,12 @@ export const storageControls: DevControlGroup = {
       run: ({ services, restartApp }) => {
         services.storage.shouldFailReads = true;
         restartApp();
+      },
+    },
+    {
+      label: 'Make reads fail without a restart',
+      run: ({ services }) => {
+        services.storage.shouldFailReads = true;
       },
     },
     {
@@ -44,6 +52,14 @@ export const storageControls: DevControlGroup = {
         services.storage.shouldFailWrites = false;
         services.storage.readDelayMs = 0;
         services.device = { ...services.device, getAppVersion: phoneDevice.getAppVersion };
+      },
+    },
+    {
+      label: 'Load a journal over 30 MB',
+      run: async ({ services: { storage }, restartApp }) => {
+        storage.switchToMemory();
+        await seedUserData(storage, { journalEntries: createOversizedJournal() });
+        restartApp();
       },
     },
     {

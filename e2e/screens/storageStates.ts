@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import backup from '../../test/fixtures/backup-v1.json';
+import { stringifyBackup } from '../../test/stringifyBackup';
 import { openApp, openTab, pressButton } from '../app';
 import { chooseBackupFile } from '../chooseBackupFile';
 import type { ScreenState } from './ScreenState';
@@ -14,6 +15,17 @@ async function openSettings(page: Page, controls: string[] = []) {
 
 async function waitForText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+function createBackupState(name: string, controls: string[], expectedText: string): ScreenState {
+  return {
+    name,
+    open: async (page) => {
+      await openSettings(page, controls);
+      await pressButton(page, /^Save a backup/);
+      await waitForText(page, expectedText);
+    },
+  };
 }
 
 function createRestoreState(name: string, fileText: string, expectedText: string): ScreenState {
@@ -38,22 +50,26 @@ function createLaunchState(name: string, control: string, expectedText: string):
 }
 
 export const storageStates: ScreenState[] = [
-  {
-    name: 'storage-backup-created',
-    open: async (page) => {
-      await openSettings(page, ['Load sample data', 'Damage a product']);
-      await pressButton(page, /^Save a backup/);
-      await waitForText(page, 'Backup created');
-    },
-  },
-  {
-    name: 'storage-progress-backup',
-    open: async (page) => {
-      await openSettings(page, ['Load sample data', 'Make reads slow']);
-      await pressButton(page, /^Save a backup/);
-      await waitForText(page, 'Preparing…');
-    },
-  },
+  createBackupState(
+    'storage-backup-created',
+    ['Load sample data', 'Damage a product'],
+    'Backup created',
+  ),
+  createBackupState(
+    'storage-backup-oversized',
+    ['Load a journal over 30 MB'],
+    'so this version of Dewlayer',
+  ),
+  createBackupState(
+    'storage-backup-failed',
+    ['Make reads fail without a restart'],
+    'Couldn’t make a backup',
+  ),
+  createBackupState(
+    'storage-progress-backup',
+    ['Load sample data', 'Make reads slow'],
+    'Preparing…',
+  ),
   {
     name: 'storage-progress-restore',
     open: async (page) => {
@@ -76,13 +92,18 @@ export const storageStates: ScreenState[] = [
   createRestoreState('storage-restore-confirm', BACKUP_TEXT, 'Restore this backup?'),
   createRestoreState('storage-restore-damaged', BACKUP_TEXT.slice(0, 200), 'is damaged'),
   createRestoreState(
+    'storage-restore-too-many-items',
+    `{"app":"dewlayer","a":[${'[],'.repeat(2e6)}[]]}`,
+    'This file holds too many items',
+  ),
+  createRestoreState(
     'storage-restore-newer',
-    JSON.stringify({ ...backup, formatVersion: 2 }),
+    stringifyBackup({ formatVersion: 2 }),
     'Update Dewlayer to open this backup',
   ),
   createRestoreState(
     'storage-restore-duplicate',
-    JSON.stringify({ ...backup, deletedProducts: backup.products }),
+    stringifyBackup({ deletedProducts: backup.products }),
     'This backup lists an item twice',
   ),
   {
@@ -91,7 +112,7 @@ export const storageStates: ScreenState[] = [
       await openSettings(page, ['Make writes fail']);
       await chooseBackupFile(page, BACKUP_TEXT);
       await pressButton(page, 'Replace my data');
-      await waitForText(page, "Couldn't restore");
+      await waitForText(page, 'Couldn’t restore');
     },
   },
   {
@@ -109,7 +130,7 @@ export const storageStates: ScreenState[] = [
       await pressButton(page, 'Delete all data');
       await page.getByLabel('Type DELETE to confirm').fill('DELETE');
       await pressButton(page, 'Delete everything');
-      await waitForText(page, "Couldn't delete");
+      await waitForText(page, 'Couldn’t delete');
     },
   },
   {
@@ -117,17 +138,17 @@ export const storageStates: ScreenState[] = [
     open: async (page) => {
       await openApp(page, { controls: ['Make reads fail'] });
       await pressButton(page, 'Try again');
-      await waitForText(page, "Still couldn't open it");
+      await waitForText(page, 'Still couldn’t open it');
     },
   },
   createLaunchState('storage-newer-format', 'Mark the data as newer', 'Update Dewlayer'),
   createLaunchState('storage-root-missing', 'Remove the root key', 'Recover my data'),
-  createLaunchState('storage-unreadable-notice', 'Damage a product', "couldn't be read"),
+  createLaunchState('storage-unreadable-notice', 'Damage a product', 'couldn’t be read'),
   {
     name: 'storage-unreadable-details',
     open: async (page) => {
       await openApp(page, { controls: ['Load sample data', 'Damage a product'] });
-      await pressButton(page, /couldn't be read/);
+      await pressButton(page, /couldn’t be read/);
       await waitForText(page, 'Hide this notice');
     },
   },

@@ -1,5 +1,8 @@
-import * as v from 'valibot';
-
+import {
+  type AcknowledgedCounts,
+  AcknowledgedCountsSchema,
+  NO_ACKNOWLEDGED_COUNTS,
+} from '@/domain/backup/acknowledgedCounts';
 import type { UserData } from '@/domain/backup/userData';
 import { type Entitlement, EntitlementSchema } from '@/domain/entitlement/entitlement';
 import { listEntries } from '@/domain/journal/journalCalendar';
@@ -36,8 +39,7 @@ import { writeJson } from './writeJson';
 export interface LaunchData {
   catalog: ProductCatalog;
   storedSettings: StoredSettings;
-  /** The number of unreadable records when the user last dismissed the notice about them. */
-  acknowledgedCount: number;
+  acknowledgedCounts: AcknowledgedCounts;
 }
 
 type OpenResult = { status: 'opened'; launchData: LaunchData } | { status: RootFailure };
@@ -69,7 +71,7 @@ export interface Repository {
     userData: UserData,
     onProgress?: (fraction: number) => void,
   ) => Promise<LaunchData>;
-  writeAcknowledgedCount: (count: number) => Promise<void>;
+  writeAcknowledgedCounts: (counts: AcknowledgedCounts) => Promise<void>;
   readRun: () => Promise<Run | null>;
   writeRun: (run: Run | null) => Promise<void>;
   readEntitlement: () => Promise<Entitlement | null>;
@@ -107,15 +109,16 @@ export function createRepository(storage: KeyValueStorage): Repository {
         const generation = await openRoot(storage);
         if (typeof generation !== 'number') return { status: generation };
         const keys = getGenerationKeys(generation);
-        const [productRows, storedSettings, countText] = await Promise.all([
+        const [productRows, storedSettings, countsText] = await Promise.all([
           readProductRows(storage, keys),
           readSettings(storage, keys),
-          storage.getItem(keys.acknowledgedCount),
+          storage.getItem(keys.acknowledgedCounts),
         ]);
         await selectGeneration(generation, productRows);
         const catalog = toProductCatalog(productRows);
-        const acknowledgedCount = parseRecord(v.number(), countText) ?? 0;
-        return { status: 'opened', launchData: { catalog, storedSettings, acknowledgedCount } };
+        const acknowledgedCounts =
+          parseRecord(AcknowledgedCountsSchema, countsText) ?? NO_ACKNOWLEDGED_COUNTS;
+        return { status: 'opened', launchData: { catalog, storedSettings, acknowledgedCounts } };
       }),
 
     rebuildRoot: () => enqueueTask(() => rebuildRoot(storage)),
@@ -166,12 +169,12 @@ export function createRepository(storage: KeyValueStorage): Repository {
         return {
           catalog: toProductCatalog(productRows),
           storedSettings: { settings: userData.settings, unreadableRecordCount: 0 },
-          acknowledgedCount: 0,
+          acknowledgedCounts: NO_ACKNOWLEDGED_COUNTS,
         };
       }),
 
-    writeAcknowledgedCount: (count) =>
-      enqueueWhenOpen(({ keys }) => writeJson(storage, keys.acknowledgedCount, count)),
+    writeAcknowledgedCounts: (counts) =>
+      enqueueWhenOpen(({ keys }) => writeJson(storage, keys.acknowledgedCounts, counts)),
 
     readRun: () =>
       enqueueWhenOpen(async ({ keys }) => parseRecord(RunSchema, await storage.getItem(keys.run))),

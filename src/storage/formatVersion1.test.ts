@@ -42,8 +42,10 @@ test('a version 1 run opens with every field', async () => {
   expect(await repository.readRun()).toMatchObject(storageFixture['g3:run']);
 });
 
-test('a version 1 acknowledged count opens', async () => {
+test('version 1 acknowledged counts open', async () => {
   const repository = createRepository(createFixtureStorage());
 
-  expect(await repository.open()).toMatchObject({ launchData: { acknowledgedCount: 1 } });
+  expect(await repository.open()).toMatchObject({
+    launchData: { acknowledgedCounts: storageFixture['g3:acknowledged-counts'] },
+  });
 });

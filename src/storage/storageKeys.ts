@@ -10,7 +10,7 @@ export interface GenerationKeys {
   journalPrefix: string;
   settings: string;
   run: string;
-  acknowledgedCount: string;
+  acknowledgedCounts: string;
 }
 
 export function getGenerationKeys(generation: number): GenerationKeys {
@@ -21,7 +21,7 @@ export function getGenerationKeys(generation: number): GenerationKeys {
     journalPrefix: `${prefix}journal:`,
     settings: `${prefix}settings`,
     run: `${prefix}run`,
-    acknowledgedCount: `${prefix}acknowledged-count`,
+    acknowledgedCounts: `${prefix}acknowledged-counts`,
   };
 }
 

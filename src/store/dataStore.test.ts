@@ -14,6 +14,7 @@ import {
   launchStores,
   readStoredData,
 } from '../../test/launchStores';
+import { stringifyBackup } from '../../test/stringifyBackup';
 import { createUserDataArbitrary } from '../../test/userDataArbitrary';
 
 const NOW = '2027-01-10T12:00:00.000Z';
@@ -116,10 +117,7 @@ describe('restoring', () => {
     const pro = { isPro: true };
     const settings = { ...backupFixture.settings, ...pro };
 
-    await restoreText(
-      app,
-      JSON.stringify({ ...backupFixture, ...pro, entitlement: pro, settings }),
-    );
+    await restoreText(app, stringifyBackup({ ...pro, entitlement: pro, settings }));
 
     expect((await launchStores(storage)).entitlement.getState().entitlement.isPro).toBe(false);
   });
@@ -127,7 +125,7 @@ describe('restoring', () => {
   test('keeps products over the free limit', async () => {
     const products = ['A', 'B', 'C', 'D', 'E'].map((name) => createProductRecord({ name }));
 
-    await restoreText(app, JSON.stringify({ ...backupFixture, products }));
+    await restoreText(app, stringifyBackup({ products }));
 
     expect(app.products.getState().products).toHaveLength(5);
   });

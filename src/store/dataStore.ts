@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  type AcknowledgedCounts,
+  NO_ACKNOWLEDGED_COUNTS,
+} from '@/domain/backup/acknowledgedCounts';
 import { type Backup, createBackup, MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backup';
 import { parseBackup, type ParsedBackup } from '@/domain/backup/parseBackup';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/backup/userData';
@@ -25,12 +29,13 @@ export interface SavedBackup {
 
 export interface DataState {
   status: 'loading' | 'ready' | DataFailure;
-  acknowledgedCount: LaunchData['acknowledgedCount'];
+  acknowledgedCounts: AcknowledgedCounts;
   /** Never rejects. A retry keeps the failure status until it has a result. */
   loadData: () => Promise<void>;
   /** Leaves the 'rootMissing' status by adopting the stored data. */
   recoverData: () => Promise<void>;
-  acknowledgeUnreadableRecords: (count: number) => Promise<void>;
+  /** A kind of record that `counts` omits keeps its acknowledged count. */
+  acknowledgeUnreadableRecords: (counts: Partial<AcknowledgedCounts>) => Promise<void>;
   /** Resolves when the share sheet closes. */
   saveBackup: (onProgress?: ProgressListener) => Promise<SavedBackup>;
   /** Resolves to null when the user cancels. It changes no data. */
@@ -65,13 +70,13 @@ export function createDataStore(dependencies: Dependencies): DataStore {
       products.getState().setCatalog(launchData.catalog);
       settings.setState(launchData.storedSettings);
       journal.setState(journal.getInitialState());
-      set({ acknowledgedCount: launchData.acknowledgedCount });
+      set({ acknowledgedCounts: launchData.acknowledgedCounts });
       await runner.getState().loadRun();
     }
 
     return {
       status: 'loading',
-      acknowledgedCount: 0,
+      acknowledgedCounts: NO_ACKNOWLEDGED_COUNTS,
 
       loadData: async () => {
         try {
@@ -95,9 +100,10 @@ export function createDataStore(dependencies: Dependencies): DataStore {
         await get().loadData();
       },
 
-      acknowledgeUnreadableRecords: async (count) => {
-        await repository.writeAcknowledgedCount(count);
-        set({ acknowledgedCount: count });
+      acknowledgeUnreadableRecords: async (counts) => {
+        const acknowledgedCounts = { ...get().acknowledgedCounts, ...counts };
+        await repository.writeAcknowledgedCounts(acknowledgedCounts);
+        set({ acknowledgedCounts });
       },
 
       saveBackup: async (onProgress) => {

@@ -2,18 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backup';
 
+import { seedUserData } from '../../dev/seedUserData';
 import { createJournalEntry } from '../createJournalEntry';
+import { createOversizedJournal } from '../createOversizedJournal';
 import { createProductRecord } from '../createProduct';
 import backup from '../fixtures/backup-v1.json';
-import { type FakeServices, openTab, press, renderApp } from '../renderApp';
+import { type FakeServices, openTab, press, relaunchApp, renderApp } from '../renderApp';
+import { stringifyBackup } from '../stringifyBackup';
 
 const [ENTRY] = backup.journalEntries;
 
 let services: FakeServices;
-
-function stringifyWith(fields: object): string {
-  return JSON.stringify({ ...backup, ...fields });
-}
 
 async function chooseFile(text: string | null): Promise<void> {
   services.backupFiles.textToPick = text;
@@ -49,7 +48,7 @@ describe('saving a backup', () => {
     await press(/^Save a backup/);
     await press('Done');
 
-    expect(screen.getByText('Last backup Jan 11, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Last backup 11 Jan 2027')).toBeOnTheScreen();
   });
 
   test('says how many unreadable records it left out', async () => {
@@ -57,7 +56,24 @@ describe('saving a backup', () => {
 
     await press(/^Save a backup/);
 
-    expect(screen.getByText(/leaves out 1 item that couldn't be read/)).toBeOnTheScreen();
+    expect(screen.getByText(/leaves out 1 item that couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('warns that a file over the size limit cannot be restored', async () => {
+    await seedUserData(services.storage, { journalEntries: createOversizedJournal() });
+    await relaunchApp(services);
+    await openTab('Settings');
+
+    await press(/^Save a backup/);
+
+    expect(screen.getByText(/over 30 MB, so this version/)).toBeOnTheScreen();
+  });
+
+  test('gives no size warning for a file within the limit', async () => {
+    await press(/^Save a backup/);
+
+    expect(screen.getByRole('heading', { name: 'Backup created' })).toBeOnTheScreen();
+    expect(screen.queryByText(/over 30 MB/)).not.toBeOnTheScreen();
   });
 
   test('reports a failure', async () => {
@@ -65,7 +81,7 @@ describe('saving a backup', () => {
 
     await press(/^Save a backup/);
 
-    expect(screen.getByRole('heading', { name: "Couldn't make a backup" })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Couldn’t make a backup' })).toBeOnTheScreen();
   });
 });
 
@@ -116,7 +132,7 @@ describe('restoring a backup', () => {
 
     await press('Replace my data');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't restore/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t restore/);
   });
 
   test('reports a file that cannot be read', async () => {
@@ -124,19 +140,20 @@ describe('restoring a backup', () => {
 
     await press('Restore a backup');
 
-    expect(screen.getByRole('heading', { name: "Couldn't open this file" })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Couldn’t open this file' })).toBeOnTheScreen();
   });
 
   test.each([
     ['This backup is damaged', JSON.stringify(backup).slice(0, 200)],
     ['This file is empty', ''],
-    ["This isn't a Dewlayer backup", '{"habits":[]}'],
-    ['Update Dewlayer to open this backup', stringifyWith({ formatVersion: 2 })],
+    ['This isn’t a Dewlayer backup', '{"habits":[]}'],
+    ['Update Dewlayer to open this backup', stringifyBackup({ formatVersion: 2 })],
     ['This file is too large', ' '.repeat(MAX_BACKUP_BYTE_COUNT + 1)],
-    ["This file isn't laid out like a backup", `{"app":"dewlayer","a":${'['.repeat(1e5)}`],
-    ["Part of this backup can't be read", stringifyWith({ settings: null })],
-    ['This backup lists a day twice', stringifyWith({ journalEntries: [ENTRY, ENTRY] })],
-    ['This backup lists an item twice', stringifyWith({ deletedProducts: backup.products })],
+    ['This file isn’t laid out like a backup', `{"app":"dewlayer","a":${'['.repeat(1e5)}`],
+    ['This file holds too many items', `{"app":"dewlayer","a":[${'[],'.repeat(2e6)}[]]}`],
+    ['Part of this backup can’t be read', stringifyBackup({ settings: null })],
+    ['This backup lists a day twice', stringifyBackup({ journalEntries: [ENTRY, ENTRY] })],
+    ['This backup lists an item twice', stringifyBackup({ deletedProducts: backup.products })],
   ])('refuses with "%s" and changes nothing', async (title, text) => {
     const initialValues = new Map(services.storage.values);
 

@@ -24,7 +24,7 @@ beforeEach(async () => {
     journalEntries: [createJournalEntry('2027-01-11')],
   });
   await openTab('Journal');
-  screen.getByRole('button', { name: /^Today, / });
+  expect(screen.getByRole('button', { name: /^Today, / })).toBeOnTheScreen();
   await openTab('Settings');
   await press('Delete all data');
 });
@@ -66,5 +66,5 @@ test('a failed write is reported in the dialog', async () => {
   await typeText(FIELD_LABEL, 'DELETE');
   await press('Delete everything');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't delete/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t delete/);
 });

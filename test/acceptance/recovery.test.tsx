@@ -4,7 +4,7 @@ import { createJournalEntry } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
 import { type FakeServices, openTab, press, relaunchApp, renderApp } from '../renderApp';
 
-const NOTICE_NAME = /1 saved item couldn't be read/;
+const NOTICE_NAME = /1 saved item couldn’t be read/;
 
 let services: FakeServices;
 
@@ -23,7 +23,7 @@ describe('storage that cannot be read', () => {
   });
 
   test('is an error, not an empty app', () => {
-    expect(screen.getByRole('heading', { name: "Couldn't open your data" })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Couldn’t open your data' })).toBeOnTheScreen();
   });
 
   test('gives further advice when the retry fails', async () => {
@@ -88,6 +88,34 @@ test('an unreadable journal month is announced on the Journal tab', async () => 
   await openTab('Journal');
 
   expect(screen.getByRole('button', { name: NOTICE_NAME })).toBeOnTheScreen();
+});
+
+describe('after the notice about a journal month is hidden', () => {
+  beforeEach(async () => {
+    services.storage.values.set('g2:journal:2027-01', 'damaged');
+    await openTab('Journal');
+    await press(NOTICE_NAME);
+    await press('Hide this notice');
+  });
+
+  test.each(['g2:product:1', 'g2:settings'])('an unreadable %s is announced', async (key) => {
+    services.storage.values.set(key, 'damaged');
+
+    await relaunchApp(services);
+
+    expect(screen.getByRole('button', { name: NOTICE_NAME })).toBeOnTheScreen();
+  });
+
+  test('hiding a later notice before the journal loads keeps both hidden', async () => {
+    services.storage.values.set('g2:product:1', 'damaged');
+    await relaunchApp(services);
+    await press(NOTICE_NAME);
+    await press('Hide this notice');
+
+    await openTab('Journal');
+
+    expect(screen.queryByRole('button', { name: /saved item/ })).not.toBeOnTheScreen();
+  });
 });
 
 describe('a render error', () => {

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
 import backup from '../../../test/fixtures/backup-v1.json';
+import { stringifyBackup } from '../../../test/stringifyBackup';
+import { MAX_BACKUP_BYTE_COUNT } from './backup';
+import { MAX_CONTAINER_COUNT } from './findExceededJsonLimit';
 import { parseBackup, type ParsedBackup } from './parseBackup';
 
 const TEXT = JSON.stringify(backup);
@@ -9,10 +12,6 @@ const [ENTRY] = backup.journalEntries;
 
 function parseText(text: string): ParsedBackup {
   return parseBackup(new TextEncoder().encode(text));
-}
-
-function stringifyWith(fields: object): string {
-  return JSON.stringify({ ...backup, ...fields });
 }
 
 function reverseKeys(_key: string, value: unknown): unknown {
@@ -26,7 +25,7 @@ test.each([
   ['tab indentation', JSON.stringify(backup, null, '\t')],
   ['reordered keys', JSON.stringify(backup, reverseKeys)],
   ['escaped non-ASCII characters', TEXT.replace('è', '\\u00e8')],
-  ['an added entitlement', stringifyWith({ entitlement: { isPro: true }, isPro: true })],
+  ['an added entitlement', stringifyBackup({ entitlement: { isPro: true }, isPro: true })],
 ])('a backup with %s gives the same data', (_description, text) => {
   expect(parseText(text)).toEqual({ status: 'valid', backup });
 });
@@ -40,26 +39,40 @@ test.each([
   ['a truncated backup', TEXT.slice(0, -20), 'malformedJson'],
   ['a newer format', '{"app":"dewlayer","formatVersion":2}', 'newerFormat'],
   ['a million nested arrays', `{"app":"dewlayer","products":${'['.repeat(1e6)}`, 'tooDeep'],
-  ['a missing version', stringifyWith({ formatVersion: undefined }), 'invalidRecord'],
-  ['a missing section', stringifyWith({ journalEntries: undefined }), 'invalidRecord'],
-  ['an empty name', stringifyWith({ products: [{ ...PRODUCT, name: '' }] }), 'invalidRecord'],
+  [
+    'nine million empty arrays',
+    `{"app":"dewlayer","products":[${'[],'.repeat(9e6)}[]]}`,
+    'tooManyContainers',
+  ],
+  [
+    'nesting after a string that ends in a backslash',
+    `{"app":"dewlayer","a":"\\\\","b":${'['.repeat(100)}`,
+    'tooDeep',
+  ],
+  ['a missing version', stringifyBackup({ formatVersion: undefined }), 'invalidRecord'],
+  ['a missing section', stringifyBackup({ journalEntries: undefined }), 'invalidRecord'],
+  ['an empty name', stringifyBackup({ products: [{ ...PRODUCT, name: '' }] }), 'invalidRecord'],
   [
     'a date that does not exist',
-    stringifyWith({ journalEntries: [{ ...ENTRY, date: '2027-02-30' }] }),
+    stringifyBackup({ journalEntries: [{ ...ENTRY, date: '2027-02-30' }] }),
     'invalidRecord',
   ],
   [
     'two entries for one date',
-    stringifyWith({ journalEntries: [ENTRY, { ...ENTRY, id: 'other' }] }),
+    stringifyBackup({ journalEntries: [ENTRY, { ...ENTRY, id: 'other' }] }),
     'duplicateDate',
   ],
   [
     'two entries with one id',
-    stringifyWith({ journalEntries: [ENTRY, { ...ENTRY, date: '2027-01-01' }] }),
+    stringifyBackup({ journalEntries: [ENTRY, { ...ENTRY, date: '2027-01-01' }] }),
     'duplicateId',
   ],
-  ['two products with one id', stringifyWith({ products: [PRODUCT, PRODUCT] }), 'duplicateId'],
-  ['a product that is also deleted', stringifyWith({ deletedProducts: [PRODUCT] }), 'duplicateId'],
+  ['two products with one id', stringifyBackup({ products: [PRODUCT, PRODUCT] }), 'duplicateId'],
+  [
+    'a product that is also deleted',
+    stringifyBackup({ deletedProducts: [PRODUCT] }),
+    'duplicateId',
+  ],
 ])('%s is refused', (_description, text, reason) => {
   expect(parseText(text)).toMatchObject({ status: 'refused', reason });
 });
@@ -73,7 +86,7 @@ test.each([
   [ENTRY.date, { journalEntries: [ENTRY, ENTRY] }],
   [PRODUCT.id, { products: [PRODUCT, PRODUCT] }],
 ])('a refusal names %s', (detail, fields) => {
-  expect(parseText(stringifyWith(fields))).toMatchObject({ status: 'refused', detail });
+  expect(parseText(stringifyBackup(fields))).toMatchObject({ status: 'refused', detail });
 });
 
 test.each(['latin1', 'utf16le'] as const)('a backup re-saved as %s is refused', (encoding) => {
@@ -86,7 +99,15 @@ test.each(['latin1', 'utf16le'] as const)('a backup re-saved as %s is refused', 
 test('brackets inside a note do not count as nesting', () => {
   const journalEntries = [{ ...ENTRY, note: `\\"${'[{'.repeat(100)}` }];
 
-  expect(parseText(stringifyWith({ journalEntries })).status).toBe('valid');
+  expect(parseText(stringifyBackup({ journalEntries })).status).toBe('valid');
+});
+
+test('the densest backup within the size limit is within the container limit', () => {
+  const minimalEntry = { id: 'a', date: '2027-01-01', rating: 1, concerns: [], productIds: [] };
+  const containersPerEntry = 3;
+  const maxEntryCount = MAX_BACKUP_BYTE_COUNT / JSON.stringify(minimalEntry).length;
+
+  expect(maxEntryCount * containersPerEntry).toBeLessThan(MAX_CONTAINER_COUNT);
 });
 
 test('every truncation of a backup is refused', () => {
@@ -100,7 +121,7 @@ test('every truncation of a backup is refused', () => {
 test('arbitrary JSON in place of the settings is refused without an exception', () => {
   fc.assert(
     fc.property(fc.jsonValue(), (settings) => {
-      expect(parseText(stringifyWith({ settings })).status).toBe('refused');
+      expect(parseText(stringifyBackup({ settings })).status).toBe('refused');
     }),
   );
 });

@@ -1,11 +1,8 @@
 import * as v from 'valibot';
 
 import { type Backup, BACKUP_APP_ID, BACKUP_FORMAT_VERSION, BackupSchema } from './backup';
-import { exceedsNestingDepth } from './exceedsNestingDepth';
+import { findExceededJsonLimit, type JsonLimit } from './findExceededJsonLimit';
 import { parseJson } from './parseJson';
-
-/** Format version 1 has four levels. The rest is room for later versions. */
-const MAX_NESTING_DEPTH = 32;
 
 const HeaderSchema = v.object({
   app: v.literal(BACKUP_APP_ID),
@@ -17,7 +14,7 @@ export type BackupRefusal =
   | 'notUtf8'
   | 'empty'
   | 'foreign'
-  | 'tooDeep'
+  | JsonLimit
   | 'malformedJson'
   | 'newerFormat'
   | 'invalidRecord'
@@ -82,7 +79,8 @@ export function parseBackup(bytes: Uint8Array): ParsedBackup {
   if (text.trim() === '') return refuseBackup('empty');
   // Distinguishes another app's file from a truncated backup, and avoids parsing it.
   if (!text.includes(`"${BACKUP_APP_ID}"`)) return refuseBackup('foreign');
-  if (exceedsNestingDepth(text, MAX_NESTING_DEPTH)) return refuseBackup('tooDeep');
+  const exceededLimit = findExceededJsonLimit(text);
+  if (exceededLimit) return refuseBackup(exceededLimit);
   const json = parseJson(text);
   return json === undefined ? refuseBackup('malformedJson') : validateBackup(json);
 }

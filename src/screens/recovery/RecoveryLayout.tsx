@@ -24,7 +24,7 @@ export function RecoveryLayout({
         <Banner
           tone="safe"
           icon="shield-checkmark"
-          message="Nothing has been deleted. Don't uninstall Dewlayer, as that would erase your data."
+          message="Nothing has been deleted. Don’t uninstall Dewlayer, as that would erase your data."
         />
       </MessageState>
     </Screen>

@@ -18,11 +18,11 @@ const FAILURE_TEXTS: Record<DataFailure, FailureText> = {
   readFailed: {
     notice: {
       icon: 'file-tray-full-outline',
-      title: "Couldn't open your data",
-      message: "This phone's storage didn't respond. It can happen when the phone is nearly full.",
+      title: 'Couldn’t open your data',
+      message: 'This phone’s storage didn’t respond. It can happen when the phone is nearly full.',
     },
     actionLabel: 'Try again',
-    retryMessage: "Still couldn't open it. Free up some space or restart your phone.",
+    retryMessage: 'Still couldn’t open it. Free up some space or restart your phone.',
   },
   newerFormat: {
     notice: {
@@ -40,7 +40,7 @@ const FAILURE_TEXTS: Record<DataFailure, FailureText> = {
       message: 'Dewlayer found your data on this phone, but lost its link to it.',
     },
     actionLabel: 'Recover my data',
-    retryMessage: "Couldn't recover it. Free up some space and try again.",
+    retryMessage: 'Couldn’t recover it. Free up some space and try again.',
   },
 };
 

@@ -9,7 +9,7 @@ const NOTICE: RecoveryNotice = {
   icon: 'construct-outline',
   title: 'Something went wrong',
   message:
-    "Dewlayer couldn't show this screen. If it keeps happening, save a backup and check your app store for an update.",
+    'Dewlayer couldn’t show this screen. If it keeps happening, save a backup and check your app store for an update.',
 };
 
 export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Banner } from '@/components/base/Banner';
 import { Dialog } from '@/components/base/Dialog';
+import { RECORD_KINDS } from '@/domain/backup/acknowledgedCounts';
 import { formatCount } from '@/domain/text/formatCount';
 import { useSaveFailureToast } from '@/screens/useSaveFailureToast';
 import {
@@ -17,22 +18,27 @@ export function UnreadableRecordsNotice(): ReactElement | null {
   const productCount = useProductStore((state) => state.unreadableRecordCount);
   const journalCount = useJournalStore((state) => state.unreadableRecordCount);
   const settingsCount = useSettingsStore((state) => state.unreadableRecordCount);
-  const acknowledgedCount = useDataStore((state) => state.acknowledgedCount);
+  const acknowledgedCounts = useDataStore((state) => state.acknowledgedCounts);
   const acknowledgeRecords = useDataStore((state) => state.acknowledgeUnreadableRecords);
   const showSaveFailure = useSaveFailureToast();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  const totalCount = productCount + journalCount + settingsCount;
-  if (totalCount <= acknowledgedCount) return null;
+  const counts = { products: productCount, journal: journalCount, settings: settingsCount };
+  const unacknowledgedKinds = RECORD_KINDS.filter(
+    (kind) => counts[kind] > acknowledgedCounts[kind],
+  );
+  if (unacknowledgedKinds.length === 0) return null;
 
   const closeDialog = (): void => setIsDialogVisible(false);
 
   function hideNotice(): void {
     closeDialog();
-    acknowledgeRecords(totalCount).catch(showSaveFailure);
+    const newCounts = Object.fromEntries(unacknowledgedKinds.map((kind) => [kind, counts[kind]]));
+    acknowledgeRecords(newCounts).catch(showSaveFailure);
   }
 
-  const title = `${formatCount(totalCount, 'saved item')} couldn't be read`;
+  const totalCount = productCount + journalCount + settingsCount;
+  const title = `${formatCount(totalCount, 'saved item')} couldn’t be read`;
   const consequences = [
     productCount > 0 &&
       `Your routines and conflict checks leave out ${formatCount(productCount, 'product')}.`,

@@ -38,7 +38,7 @@ export function BackupSummary({ backup }: { backup: Backup }): ReactElement {
         <Banner
           tone="caution"
           icon="warning"
-          message={`This backup leaves out ${formatCount(unreadableRecordCount, 'item')} that couldn't be read.`}
+          message={`This backup leaves out ${formatCount(unreadableRecordCount, 'item')} that couldn’t be read.`}
         />
       )}
     </>

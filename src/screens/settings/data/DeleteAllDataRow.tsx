@@ -61,7 +61,7 @@ export function DeleteAllDataRow(): ReactElement {
           label={`Type ${CONFIRMATION_WORD} to confirm`}
           value={confirmationText}
           onChangeText={setConfirmationText}
-          error={status === 'failed' ? "Couldn't delete your data. Try again" : null}
+          error={status === 'failed' ? 'Couldn’t delete your data. Try again' : null}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

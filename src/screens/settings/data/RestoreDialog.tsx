@@ -74,7 +74,7 @@ export function RestoreDialog({
     <Dialog
       icon="download-outline"
       title="Restore this backup?"
-      message="It replaces the products, journal and settings on this phone. This can't be undone."
+      message="It replaces the products, journal and settings on this phone. This can’t be undone."
       isVisible={isVisible}
       onClose={onClose}
       actions={[
@@ -83,7 +83,7 @@ export function RestoreDialog({
       ]}
     >
       {step.status === 'failed' && (
-        <ErrorBanner message="Couldn't restore, and nothing has changed. Free up some space and try again." />
+        <ErrorBanner message="Couldn’t restore, and nothing has changed. Free up some space and try again." />
       )}
       <BackupSummary backup={step.backup} />
     </Dialog>

@@ -12,13 +12,13 @@ const SAVED_NOTICE = {
   icon: 'checkmark-circle-outline',
   title: 'Backup created',
   message:
-    "Keep the file somewhere safe, off this phone. If you didn't choose a place for it, save a backup again.",
+    'Keep the file somewhere safe, off this phone. If you didn’t choose a place for it, save a backup again.',
 } as const;
 
 const FAILED_NOTICE = {
   icon: 'alert-circle-outline',
-  title: "Couldn't make a backup",
-  message: "Your data hasn't changed. Check that this phone has free space, then try again.",
+  title: 'Couldn’t make a backup',
+  message: 'Your data hasn’t changed. Check that this phone has free space, then try again.',
 } as const;
 
 interface SaveBackupFlow {
@@ -58,7 +58,7 @@ export function useSaveBackup(): SaveBackupFlow {
           <Banner
             tone="caution"
             icon="warning"
-            message={`This file holds all your data, but it's over ${MAX_BACKUP_MEGABYTES} MB, so this version of Dewlayer can't restore it.`}
+            message={`This file holds all your data, but it’s over ${MAX_BACKUP_MEGABYTES}\u00A0MB, so this version of Dewlayer can’t restore it.`}
           />
         )}
       </Dialog>
