@@ -1,6 +1,8 @@
 import type { Ownership } from '@/domain/entitlement/ownership';
 import type { BillingService, CheckoutResult } from '@/services/billing/BillingService';
 
+import { waitForDuration } from '../test/waitForDuration';
+
 type PaymentOutcome = 'paid' | 'pending' | 'cancelled' | 'declined';
 
 /** An in-memory app store with one account. */
@@ -21,7 +23,7 @@ export class FakeBilling implements BillingService {
   private readonly listeners = new Set<() => void>();
 
   getPrice = async (): Promise<string> => {
-    await this.reachStore();
+    await this.simulateStoreRequest();
     return this.price;
   };
 
@@ -42,19 +44,19 @@ export class FakeBilling implements BillingService {
   };
 
   restore = async (): Promise<CheckoutResult> => {
-    await this.reachStore();
+    await this.simulateStoreRequest();
     this.isSynced = true;
     return this.getOwnership();
   };
 
   getEntitlement = async (): Promise<Ownership> => {
     const ownership = this.getOwnership();
-    await this.reachStore();
+    await this.simulateStoreRequest();
     return ownership;
   };
 
   acknowledgePurchase = async (): Promise<void> => {
-    await this.reachStore();
+    await this.simulateStoreRequest();
     this.isAcknowledged = true;
   };
 
@@ -91,13 +93,8 @@ export class FakeBilling implements BillingService {
     this.listeners.forEach((listener) => listener());
   }
 
-  private async reachStore(): Promise<void> {
+  private async simulateStoreRequest(): Promise<void> {
     await waitForDuration(this.delayMs);
     if (this.isUnreachable) throw new Error('FakeBilling rejected the call: isUnreachable=true.');
   }
-}
-
-/** A zero duration sets no timer, so it also resolves under fake timers. */
-async function waitForDuration(durationMs: number): Promise<void> {
-  if (durationMs > 0) await new Promise((resolve) => setTimeout(resolve, durationMs));
 }

@@ -103,11 +103,13 @@ describe('the generated Android project', () => {
     expect(await readPermissions(manifestPath, 'replace')).toEqual(['android.permission.INTERNET']);
   });
 
-  it('disables backup and names the extraction rules', async () => {
+  it.each([
+    ['android:allowBackup', 'false'],
+    ['android:dataExtractionRules', '@xml/data_extraction_rules'],
+  ])('sets %s to %s', async (attribute, expectedValue) => {
     const manifest = await readManifest(MAIN_MANIFEST);
     expect(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$).toMatchObject({
-      'android:allowBackup': 'false',
-      'android:dataExtractionRules': '@xml/data_extraction_rules',
+      [attribute]: expectedValue,
     });
   });
 

@@ -7,6 +7,8 @@ import type {
   CameraService,
 } from '@/services/camera/CameraService';
 
+import { waitForDuration } from './waitForDuration';
+
 export class FakeCamera implements CameraService {
   permission: CameraPermission = 'granted';
   /** The user's answer to the system's permission dialog. */
@@ -24,10 +26,9 @@ export class FakeCamera implements CameraService {
 
   capturePhoto = async (): Promise<string> => {
     const photoUri = `file:///cache/photo-${++this.captureCount}.jpg`;
-    if (this.captureDelayMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, this.captureDelayMs));
-    }
-    if (this.shouldCaptureFail) throw new Error('The capture failed.');
+    await waitForDuration(this.captureDelayMs);
+    if (this.shouldCaptureFail)
+      throw new Error('FakeCamera rejected the capture: shouldCaptureFail=true.');
     this.photoUris.push(photoUri);
     return photoUri;
   };

@@ -1,5 +1,7 @@
 import type { TextRecognizer } from '@/services/textRecognition/TextRecognizer';
 
+import { waitForDuration } from './waitForDuration';
+
 export class FakeRecognizer implements TextRecognizer {
   /** The result of every call. */
   lines = ['Ingredients: Aqua, Niacinamide, Glycerin'];
@@ -7,7 +9,7 @@ export class FakeRecognizer implements TextRecognizer {
   shouldFail = false;
 
   recognize = async (imageUri: string): Promise<string[]> => {
-    if (this.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
+    await waitForDuration(this.delayMs);
     if (this.shouldFail) throw new Error(`Text recognition failed for ${imageUri}.`);
     return this.lines;
   };

@@ -26,7 +26,7 @@ const FRAGMENTS = [
   '[{',
 ];
 
-const text = fc
+const textArbitrary = fc
   .array(
     fc.oneof(
       fc.constantFrom(...FRAGMENTS),
@@ -39,24 +39,24 @@ const text = fc
   )
   .map((fragments) => fragments.join(''));
 
-const product = fc
+const productArbitrary = fc
   .record({
     id: fc.uuid(),
-    name: text,
-    brand: text,
+    name: textArbitrary,
+    brand: textArbitrary,
     category: fc.constantFrom(...CATEGORIES),
     texture: fc.constantFrom(...TEXTURES),
-    ingredientsText: text,
+    ingredientsText: textArbitrary,
     activeOverrides: fc.dictionary(fc.constantFrom(...ACTIVE_KEYS), fc.boolean()),
     weekdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
     isPaused: fc.boolean(),
   })
   .map(createProductRecord);
 
-const entryFields = fc.record({
+const entryFieldsArbitrary = fc.record({
   rating: fc.constantFrom(...RATINGS),
   concerns: fc.subarray([...CONCERNS]),
-  note: text,
+  note: textArbitrary,
   productIds: fc.array(fc.uuid(), { maxLength: 3 }),
 });
 
@@ -64,8 +64,8 @@ const entryFields = fc.record({
 export function createUserDataArbitrary(dayCount: number): fc.Arbitrary<UserData> {
   return fc
     .record({
-      records: fc.uniqueArray(product, { selector: ({ id }) => id }),
-      days: fc.array(entryFields, { minLength: dayCount, maxLength: dayCount }),
+      records: fc.uniqueArray(productArbitrary, { selector: ({ id }) => id }),
+      days: fc.array(entryFieldsArbitrary, { minLength: dayCount, maxLength: dayCount }),
       areNotificationsEnabled: fc.boolean(),
     })
     .map(({ records, days, areNotificationsEnabled }) => ({

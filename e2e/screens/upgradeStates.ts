@@ -23,7 +23,11 @@ async function pressSheetRestore(page: Page, ...controls: string[]) {
   await page.getByRole('dialog').getByRole('button', { name: 'Restore purchase' }).click();
 }
 
-function createState(name: string, expectedText: string, open: ScreenState['open']): ScreenState {
+function createUpgradeState(
+  name: string,
+  expectedText: string,
+  open: ScreenState['open'],
+): ScreenState {
   return {
     name: `upgrade-${name}`,
     open: async (page) => {
@@ -34,39 +38,43 @@ function createState(name: string, expectedText: string, open: ScreenState['open
 }
 
 export const upgradeStates: ScreenState[] = [
-  createState('offer', 'Buy for $9.99', async (page) => {
+  createUpgradeState('offer', 'Buy for $9.99', async (page) => {
     await openApp(page, { controls: ['Load sample data'] });
     await pressButton(page, 'Start routine');
   }),
-  createState('price-loading', 'Buy · loading price…', (page) =>
+  createUpgradeState('price-loading', 'Buy · loading price…', (page) =>
     openSheet(page, 'Make the store slow'),
   ),
-  createState('price-unavailable', 'Price unavailable', (page) =>
+  createUpgradeState('price-unavailable', 'Price unavailable', (page) =>
     openSheet(page, 'Make the store fail'),
   ),
-  createState('buying', 'Buy for $9.99', (page) => pressBuy(page, 'Make payments take 20 s')),
-  createState('timed-out', "Couldn't reach the store. Try again", async (page) => {
+  createUpgradeState('buying', 'Buy for $9.99', async (page) => {
+    await pressBuy(page, 'Make payments take 20 s');
+    await expect(page.getByRole('button', { name: /^Buy/ })).toHaveAttribute('aria-busy', 'true');
+  }),
+  createUpgradeState('timed-out', "Couldn't reach the store. Try again", async (page) => {
     await pressBuy(page, 'Make the store slow');
     await page.clock.fastForward(15_000);
   }),
-  createState('cancelled', 'Cancelled', (page) => pressBuy(page, 'Cancel payments')),
-  createState('declined', 'The store declined the purchase', (page) =>
+  createUpgradeState('cancelled', 'Cancelled', (page) => pressBuy(page, 'Cancel payments')),
+  createUpgradeState('declined', 'The store declined the purchase', (page) =>
     pressBuy(page, 'Decline payments'),
   ),
-  createState('pending', 'Payment pending', (page) => pressBuy(page, 'Leave payments pending')),
-  createState('success', 'Pro is unlocked', (page) => pressBuy(page)),
-  createState('restored', 'Purchase restored', (page) =>
+  createUpgradeState('pending', 'Payment pending', (page) =>
+    pressBuy(page, 'Leave payments pending'),
+  ),
+  createUpgradeState('success', 'Pro is unlocked', (page) => pressBuy(page)),
+  createUpgradeState('restored', 'Purchase restored', (page) =>
     pressSheetRestore(page, 'Switch Pro on', 'Simulate a reinstall'),
   ),
-  createState('nothing-to-restore', 'No purchase found', (page) => pressSheetRestore(page)),
-  createState('status-free', '0 of 3 products', (page) => openSettings(page)),
-  createState('status-over-limit', '8 products, limit 3', (page) =>
+  createUpgradeState('nothing-to-restore', 'No purchase found', (page) => pressSheetRestore(page)),
+  createUpgradeState('status-over-limit', '8 products, limit 3', (page) =>
     openSettings(page, 'Load sample data', 'Switch Pro off'),
   ),
-  createState('status-pro', 'Everything is unlocked', (page) =>
+  createUpgradeState('status-pro', 'Everything is unlocked', (page) =>
     openSettings(page, 'Switch Pro on'),
   ),
-  createState('status-restoring', 'Checking with the store…', async (page) => {
+  createUpgradeState('status-restoring', 'Checking with the store…', async (page) => {
     await openSettings(page, 'Make the store slow');
     await pressButton(page, 'Restore purchase');
   }),

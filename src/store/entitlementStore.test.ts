@@ -104,11 +104,17 @@ describe('buyPro', () => {
     expect(isPro()).toBe(true);
   });
 
-  it('times out on a slow store, and opens no payment sheet afterwards', async () => {
+  it('times out on a slow store', async () => {
     billing.delayMs = STORE_TIMEOUT_MS + 1;
     const outcome = store.getState().buyPro();
     await jest.advanceTimersByTimeAsync(60_000);
     expect(await outcome).toBe('unreachable');
+  });
+
+  it('opens no payment sheet when the store answers after the timeout', async () => {
+    billing.delayMs = STORE_TIMEOUT_MS + 1;
+    void store.getState().buyPro();
+    await jest.advanceTimersByTimeAsync(60_000);
     expect(billing.paymentSheetCount).toBe(0);
   });
 

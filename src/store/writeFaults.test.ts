@@ -99,7 +99,7 @@ describe.each([
     }
 
     /** One attempt for each operation, from which on nothing reaches the disk. */
-    function attemptWithLastingFailures(): Promise<Attempt[]> {
+    function attemptWithPersistentFailures(): Promise<Attempt[]> {
       return Promise.all(
         Array.from({ length: operationCount }, (_, faultIndex) =>
           attemptAction((index) => index >= faultIndex),
@@ -118,7 +118,7 @@ describe.each([
     });
 
     test('leaves the old or the new data when the app is killed at any write', async () => {
-      for (const { storage } of await attemptWithLastingFailures()) {
+      for (const { storage } of await attemptWithPersistentFailures()) {
         expect([OLD_DATA, newData]).toContainEqual(await readStoredData(storage.relaunch()));
       }
     });
@@ -130,13 +130,13 @@ describe.each([
     });
 
     test('leaves no failed write readable in the running app when the disk fills up', async () => {
-      for (const { storage, isRejected } of await attemptWithLastingFailures()) {
+      for (const { storage, isRejected } of await attemptWithPersistentFailures()) {
         expect(await readStoredData(storage)).toEqual(isRejected ? OLD_DATA : newData);
       }
     });
 
     test('stores the new data on a retry', async () => {
-      for (const { storage, stores } of await attemptWithLastingFailures()) {
+      for (const { storage, stores } of await attemptWithPersistentFailures()) {
         await runAction(stores);
         expect(await readStoredData(storage.relaunch())).toEqual(newData);
       }

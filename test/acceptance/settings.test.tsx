@@ -25,12 +25,14 @@ async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   return services;
 }
 
-it('shows the version and the privacy and medical notes', async () => {
+it.each([
+  ['the version', '1.0.0'],
+  ['the privacy note', /No account, tracking or analytics/],
+  ['the medical note', 'Not medical advice'],
+])('shows %s', async (_description, expectedText) => {
   await openSettings();
 
-  expect(screen.getByText('1.0.0')).toBeOnTheScreen();
-  expect(screen.getByText(/No account, tracking or analytics/)).toBeOnTheScreen();
-  expect(screen.getByText('Not medical advice')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('wait times', () => {

@@ -94,7 +94,7 @@ describe('Buy', () => {
   });
 
   it.each([
-    ['cancelled', "You haven't been charged."],
+    ['cancelled', 'You haven’t been charged.'],
     ['declined', 'The store declined the purchase'],
   ] as const)('can be tried again when the payment is %s', async (paymentOutcome, expectedText) => {
     await openUpgradeSheet({ paymentOutcome });

@@ -17,7 +17,7 @@ const FEATURE_ROWS: Record<ProFeature, ComponentProps<typeof FeatureRow>> = {
   runner: {
     icon: 'timer-outline',
     title: 'Step timer',
-    description: "A nudge when it's time for the next layer",
+    description: 'A nudge when it’s time for the next layer',
   },
   journal: {
     icon: 'book-outline',

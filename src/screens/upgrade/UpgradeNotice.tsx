@@ -22,7 +22,7 @@ function useNotice(): Notice | null {
   const outcome = useUpgradeStore((state) => state.outcome);
   const price = useUpgradeStore((state) => state.price);
 
-  // The entitlement outranks the outcome, because it can change after the action has ended.
+  // The entitlement takes precedence over the outcome, because it can change after the action ends.
   if (isPro) return OUTCOME_NOTICES[lastAction === 'restore' ? 'restored' : 'purchased'];
   if (outcome !== null && outcome !== 'purchased' && outcome !== 'restored') {
     return OUTCOME_NOTICES[outcome];

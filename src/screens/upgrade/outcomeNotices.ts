@@ -32,7 +32,7 @@ export const OUTCOME_NOTICES: Record<BillingOutcome, Notice> = {
     tone: 'accent',
     icon: 'information-circle',
     title: 'Cancelled',
-    message: "You haven't been charged.",
+    message: 'You haven’t been charged.',
   },
   declined: {
     tone: 'avoid',

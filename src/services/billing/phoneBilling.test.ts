@@ -98,8 +98,12 @@ describe('getEntitlement', () => {
 describe('on iOS', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
-  it('treats an empty list as unknown, and does not prompt', async () => {
+  it('treats an empty list as unknown', async () => {
     await expect(billing.getEntitlement()).resolves.toEqual({ status: 'unknown' });
+  });
+
+  it('does not prompt for a sign-in when it reads the entitlement', async () => {
+    await billing.getEntitlement();
     expect(storeModule.syncPurchases).not.toHaveBeenCalled();
   });
 
