@@ -24,7 +24,7 @@ export class DevStorage implements KeyValueStorage {
     this.runWrite(() => this.storage.multiRemove(keys));
 
   /** Erases the app's keys, whatever the switches say. Keys of the fakes start with "dev:". */
-  async clear(): Promise<void> {
+  async removeAppKeys(): Promise<void> {
     const keys = (await this.storage.getAllKeys()).filter((key) => !key.startsWith('dev:'));
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }

@@ -1,5 +1,5 @@
-import { WEEKDAYS } from '@/domain/calendar/weekday';
 import { MAX_NAME_LENGTH, type ProductRecord } from '@/domain/products/product';
+import { createBlankRecord } from '@/domain/products/productDraft';
 
 type SampleFields = Pick<
   ProductRecord,
@@ -8,15 +8,7 @@ type SampleFields = Pick<
   Partial<ProductRecord>;
 
 export function createSampleProduct(fields: SampleFields): ProductRecord {
-  const createdAt = '2027-01-01T09:00:00.000Z';
-  return {
-    weekdays: [...WEEKDAYS],
-    isPaused: false,
-    isScheduleLocked: false,
-    createdAt,
-    updatedAt: createdAt,
-    ...fields,
-  };
+  return { ...createBlankRecord(fields.id, new Date('2027-01-01T09:00:00Z')), ...fields };
 }
 
 /** Invented products. The evenings hold one avoid finding, one caution and several synergies. */

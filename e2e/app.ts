@@ -45,3 +45,15 @@ export async function pressButton(page: Page, name: string | RegExp) {
 export async function openTab(page: Page, name: 'Routine' | 'Products' | 'Journal' | 'Settings') {
   await page.getByRole('tab', { name }).click();
 }
+
+export async function openSettings(page: Page, controls: string[] = []) {
+  await openApp(page, { controls });
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+}
+
+/** Switches the system appearance and waits for any running animation to end. */
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(500);
+}

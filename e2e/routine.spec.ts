@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { MONDAY_EVENING, openApp, openTab, pressButton, runDevControl, test } from './app';
-import { addProduct } from './products';
+import { addProduct } from './productActions';
 
 test('pasted labels give an ordered routine and a conflict report after a reload', async ({
   page,

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { openApp, openTab, pressButton, test } from './app';
-import { pressInTurn, startRoutine } from './runnerActions';
+import { pressButtonsSequentially, startRoutine } from './runnerActions';
 
 test('a wait survives a reload and leads to the next step', async ({ page }) => {
   await startRoutine(page);
-  await pressInTurn(page, ['Next']);
+  await pressButtonsSequentially(page, ['Next']);
   await expect(page.getByRole('timer')).toContainText('of 45 s');
 
   await page.reload();

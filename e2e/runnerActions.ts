@@ -12,7 +12,7 @@ export async function startRoutine(
 }
 
 /** Presses each runner button late enough after the previous one not to be a double tap. */
-export async function pressInTurn(page: Page, names: string[]) {
+export async function pressButtonsSequentially(page: Page, names: string[]) {
   for (const name of names) {
     await page.clock.fastForward(500);
     await pressButton(page, name);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { pressButton, runDevControl, test } from './app';
-import { openScanner, takePhoto, waitForCamera } from './scannerSteps';
+import { openScanner, takePhoto, waitForCamera } from './scannerActions';
 
 test('two photos of a label fill the ingredients of a product', async ({ page }) => {
   await openScanner(page, ['Scan reads the first half']);

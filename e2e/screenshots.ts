@@ -1,11 +1,10 @@
-import { test } from './app';
+import { setColorScheme, test } from './app';
 import { SCREEN_STATES } from './screens/allScreenStates';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
-const ANIMATION_TIMEOUT_MS = 500;
 
 for (const { name, open } of SCREEN_STATES) {
   for (const viewport of VIEWPORTS) {
@@ -13,8 +12,7 @@ for (const { name, open } of SCREEN_STATES) {
       await page.setViewportSize(viewport);
       await open(page);
       for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+        await setColorScheme(page, colorScheme);
         await page.screenshot({
           path: `screenshots/${name}.${colorScheme}.${viewport.width}.png`,
           style: 'button[aria-label="Developer controls"] { visibility: hidden }',

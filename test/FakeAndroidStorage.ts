@@ -5,7 +5,7 @@ export class FakeAndroidStorage extends FakeStorage {
   operationCount = 0;
   shouldFailOperation: (operationIndex: number) => boolean = () => false;
 
-  relaunch(): FakeAndroidStorage {
+  createRelaunchedStorage(): FakeAndroidStorage {
     const storage = new FakeAndroidStorage();
     this.values.forEach((value, key) => storage.values.set(key, value));
     return storage;

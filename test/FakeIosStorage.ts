@@ -29,7 +29,7 @@ export class FakeIosStorage implements KeyValueStorage {
   }
 
   /** Returns the storage that a new process finds: a copy of the disk, without the memory. */
-  relaunch(): FakeIosStorage {
+  createRelaunchedStorage(): FakeIosStorage {
     const { manifest, files } = this.disk;
     return new FakeIosStorage({ manifest: new Map(manifest), files: new Map(files) });
   }

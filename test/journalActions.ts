@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp } from './renderApp';
+import { openTab, pressControl, renderApp } from './renderApp';
 
 /** Launches the app with Pro and opens the Journal tab. */
 export async function openJournal(options: Parameters<typeof renderApp>[0] = {}) {
@@ -10,8 +10,8 @@ export async function openJournal(options: Parameters<typeof renderApp>[0] = {})
 }
 
 export async function saveRating(ratingName: string) {
-  await press(ratingName, 'radio');
-  await press('Save');
+  await pressControl(ratingName, 'radio');
+  await pressControl('Save');
 }
 
 export function queryButton(name: string | RegExp) {

@@ -82,7 +82,7 @@ export async function setAppState(status: AppStateStatus) {
   await advanceTime(0);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
@@ -96,4 +96,8 @@ export async function typeText(label: string | RegExp, text: string) {
 export async function openTab(name: 'Routine' | 'Products' | 'Journal' | 'Settings') {
   fireEvent.press(screen.getByRole(/^(tab|button)$/, { name: new RegExp(`^${name}(, tab|$)`) }));
   await advanceTime(0);
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
 }

@@ -46,7 +46,7 @@ export const billingControls: DevControlGroup = {
     {
       label: 'Simulate a reinstall',
       run: async ({ services, restartApp }) => {
-        await services.storage.clear();
+        await services.storage.removeAppKeys();
         await services.notifications.cancelAll();
         services.billing.isSynced = false;
         restartApp();

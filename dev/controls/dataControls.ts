@@ -32,7 +32,7 @@ export const dataControls: DevControlGroup = {
       label: 'Reset to a free install',
       run: async ({ services, restartApp }) => {
         services.billing.refundPurchase();
-        await services.storage.clear();
+        await services.storage.removeAppKeys();
         restartApp();
       },
     },

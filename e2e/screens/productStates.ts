@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { openApp, openTab, pressButton } from '../app';
-import { fillProductForm, openNewProductForm } from '../products';
+import { fillProductForm, openNewProductForm } from '../productActions';
 import type { ScreenState } from './ScreenState';
 
 const PRO_SAMPLE = ['Load sample data', 'Switch Pro on'];

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { MONDAY_EVENING, openApp, openTab, pressButton } from '../app';
-import { addProduct } from '../products';
+import { addProduct } from '../productActions';
 import type { ScreenState } from './ScreenState';
 
 const SAMPLE = ['Load sample data'];

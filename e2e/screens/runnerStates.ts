@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { MONDAY_EVENING, MONDAY_MORNING, openApp, pressButton } from '../app';
-import { pressInTurn, startRoutine } from '../runnerActions';
+import { pressButtonsSequentially, startRoutine } from '../runnerActions';
 import type { ScreenState } from './ScreenState';
 
 const THURSDAY_EVENING = '2027-01-14T21:00:00Z';
@@ -9,7 +9,7 @@ const TO_SERUM_WAIT = ['Skip', 'Skip', 'Next'];
 
 async function openWait(page: Page, options?: Parameters<typeof startRoutine>[1]) {
   await startRoutine(page, options);
-  await pressInTurn(page, TO_SERUM_WAIT);
+  await pressButtonsSequentially(page, TO_SERUM_WAIT);
   await expect(page.getByText('of 60 s')).toBeVisible();
   await page.clock.fastForward(17_000);
 }
@@ -25,7 +25,7 @@ export const runnerStates: ScreenState[] = [
     name: 'runner-avoid',
     open: async (page) => {
       await startRoutine(page);
-      await pressInTurn(page, ['Skip']);
+      await pressButtonsSequentially(page, ['Skip']);
       await expect(page.getByText('Avoid with Retinol 0.3%')).toBeVisible();
     },
   },
@@ -33,7 +33,7 @@ export const runnerStates: ScreenState[] = [
     name: 'runner-avoid-longest-names',
     open: async (page) => {
       await startRoutine(page, { controls: ['Load the longest names'] });
-      await pressInTurn(page, ['Skip']);
+      await pressButtonsSequentially(page, ['Skip']);
       await expect(page.getByText(/^Avoid with Retinol/)).toBeVisible();
     },
   },
@@ -41,7 +41,7 @@ export const runnerStates: ScreenState[] = [
     name: 'runner-waiting-rinse-off',
     open: async (page) => {
       await startRoutine(page);
-      await pressInTurn(page, ['Next']);
+      await pressButtonsSequentially(page, ['Next']);
       await expect(page.getByText(/^Let your skin dry/)).toBeVisible();
     },
   },
@@ -55,7 +55,14 @@ export const runnerStates: ScreenState[] = [
     name: 'runner-finished',
     open: async (page) => {
       await startRoutine(page);
-      await pressInTurn(page, ['Next', 'Skip wait', 'Skip', 'Next', 'Skip wait', 'Finish']);
+      await pressButtonsSequentially(page, [
+        'Next',
+        'Skip wait',
+        'Skip',
+        'Next',
+        'Skip wait',
+        'Finish',
+      ]);
       await expect(page.getByRole('heading', { name: 'Evening routine done' })).toBeVisible();
     },
   },
@@ -68,7 +75,7 @@ export const runnerStates: ScreenState[] = [
       });
       await page.getByRole('radio', { name: /^Wednesday/ }).click();
       await pressButton(page, 'Start routine');
-      await pressInTurn(page, ['Skip', 'Skip', 'Skip', 'Finish']);
+      await pressButtonsSequentially(page, ['Skip', 'Skip', 'Skip', 'Finish']);
       await expect(page.getByRole('button', { name: 'Log Wednesday in journal' })).toBeVisible();
     },
   },

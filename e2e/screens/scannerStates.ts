@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { pressButton, runDevControl } from '../app';
-import { openScanner, takePhoto, waitForCamera } from '../scannerSteps';
+import { openScanner, takePhoto, waitForCamera } from '../scannerActions';
 import type { ScreenState } from './ScreenState';
 
 /** A state that `control` produces as soon as the scanner opens. */

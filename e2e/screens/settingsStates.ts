@@ -1,13 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openApp, openTab, pressButton } from '../app';
+import { openSettings, pressButton } from '../app';
 import type { ScreenState } from './ScreenState';
-
-async function openSettings(page: Page, controls: string[] = []) {
-  await openApp(page, { controls });
-  await openTab(page, 'Settings');
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
-}
 
 export const settingsStates: ScreenState[] = [
   { name: 'settings-free', open: (page) => openSettings(page) },

@@ -2,16 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import backup from '../../test/fixtures/backup-v1.json';
 import { stringifyBackup } from '../../test/stringifyBackup';
-import { openApp, openTab, pressButton } from '../app';
+import { openApp, openSettings, pressButton } from '../app';
 import { chooseBackupFile } from '../chooseBackupFile';
 import type { ScreenState } from './ScreenState';
 
 const BACKUP_TEXT = JSON.stringify(backup);
-
-async function openSettings(page: Page, controls: string[] = []) {
-  await openApp(page, { controls });
-  await openTab(page, 'Settings');
-}
 
 async function waitForText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -1,15 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openApp, openTab, pressButton } from '../app';
+import { openApp, openSettings, pressButton } from '../app';
 import type { ScreenState } from './ScreenState';
 
-async function openSettings(page: Page, ...controls: string[]) {
-  await openApp(page, { controls });
-  await openTab(page, 'Settings');
-}
-
 async function openSheet(page: Page, ...controls: string[]) {
-  await openSettings(page, ...controls);
+  await openSettings(page, controls);
   await pressButton(page, 'Upgrade');
 }
 
@@ -69,13 +64,13 @@ export const upgradeStates: ScreenState[] = [
   ),
   createUpgradeState('nothing-to-restore', 'No purchase found', (page) => pressSheetRestore(page)),
   createUpgradeState('status-over-limit', '8 products, limit 3', (page) =>
-    openSettings(page, 'Load sample data', 'Switch Pro off'),
+    openSettings(page, ['Load sample data', 'Switch Pro off']),
   ),
   createUpgradeState('status-pro', 'Everything is unlocked', (page) =>
-    openSettings(page, 'Switch Pro on'),
+    openSettings(page, ['Switch Pro on']),
   ),
   createUpgradeState('status-restoring', 'Checking with the store…', async (page) => {
-    await openSettings(page, 'Make the store slow');
+    await openSettings(page, ['Make the store slow']);
     await pressButton(page, 'Restore purchase');
   }),
 ];

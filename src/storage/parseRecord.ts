@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseJson } from '@/domain/backup/parseJson';
+import { parseJson } from '@/domain/text/parseJson';
 
 /** Returns null when `text` is absent, is not JSON or does not match `schema`. */
 export function parseRecord<Output>(

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseJson } from '@/domain/backup/parseJson';
+import { parseJson } from '@/domain/text/parseJson';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 
 import { writeJson } from './writeJson';

@@ -30,7 +30,7 @@ test.each(['root', 'g2:product-index', 'g2:product:1', 'g2:settings', 'g2:journa
       stores.products.getState().saveProduct(createProductRecord({ name: 'Cream' })),
     ]);
 
-    expect(await readStoredData(storage.relaunch())).toMatchObject({
+    expect(await readStoredData(storage.createRelaunchedStorage())).toMatchObject({
       products: [product],
       journalEntries: [entry],
     });

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getWeekday } from '@/domain/calendar/localDate';
-import { isFeatureUnlocked } from '@/domain/entitlement/proAccess';
+import { hasProAccess } from '@/domain/entitlement/proAccess';
 import { buildRoutineSteps } from '@/domain/routine/buildRoutineSteps';
 import { selectRoutineProducts } from '@/domain/routine/selectRoutineProducts';
 import { getNextStep, type Run } from '@/domain/runner/run';
@@ -73,7 +73,7 @@ export function createRunnerStore(dependencies: Dependencies): RunnerStore {
         void get().syncNotification();
       },
       startRun: async ({ date, slot }) => {
-        if (!isFeatureUnlocked(entitlement.getState().entitlement, 'runner')) {
+        if (!hasProAccess(entitlement.getState().entitlement)) {
           throw new Error('startRun requires the Pro feature "runner".');
         }
         const steps = buildRoutineSteps(

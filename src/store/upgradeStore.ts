@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isFeatureUnlocked, type ProFeature } from '@/domain/entitlement/proAccess';
+import { hasProAccess, type ProFeature } from '@/domain/entitlement/proAccess';
 
 import type { BillingOutcome, EntitlementStore } from './entitlementStore';
 
@@ -36,8 +36,8 @@ export function createUpgradeStore({ entitlement }: Dependencies): UpgradeStore 
   let continuation: (() => void) | undefined;
 
   return createStore<UpgradeState>((set, get) => {
-    function isUnlocked(feature: ProFeature): boolean {
-      return isFeatureUnlocked(entitlement.getState().entitlement, feature);
+    function isUnlocked(): boolean {
+      return hasProAccess(entitlement.getState().entitlement);
     }
 
     /** A loaded price stays visible during a reload. */
@@ -64,17 +64,16 @@ export function createUpgradeStore({ entitlement }: Dependencies): UpgradeStore 
       outcome: null,
 
       requirePro: (feature, onUnlocked) => {
-        if (isUnlocked(feature)) onUnlocked?.();
+        if (isUnlocked()) onUnlocked?.();
         else showSheet(feature, onUnlocked);
       },
 
       openSheet: () => showSheet(null),
 
       closeSheet: () => {
-        const { isSheetOpen, requestedFeature } = get();
-        if (!isSheetOpen) return;
+        if (!get().isSheetOpen) return;
         set({ isSheetOpen: false });
-        if (requestedFeature !== null && isUnlocked(requestedFeature)) continuation?.();
+        if (isUnlocked()) continuation?.();
       },
 
       runAction: async (action) => {

@@ -81,7 +81,7 @@ describe.each([
     async function attemptAction(shouldFail: (index: number) => boolean): Promise<Attempt> {
       const seededStorage = new StorageClass();
       await seedUserData(seededStorage, OLD_DATA);
-      const storage = seededStorage.relaunch();
+      const storage = seededStorage.createRelaunchedStorage();
       const stores = await launchStores(storage);
       storage.shouldFailOperation = shouldFail;
       const [result] = await Promise.allSettled([runAction(stores)]);
@@ -110,7 +110,7 @@ describe.each([
     beforeAll(async () => {
       const { storage } = await attemptAction(() => false);
       operationCount = storage.operationCount;
-      newData = await readStoredData(storage.relaunch());
+      newData = await readStoredData(storage.createRelaunchedStorage());
     });
 
     test('changes the data when nothing fails', () => {
@@ -119,13 +119,17 @@ describe.each([
 
     test('leaves the old or the new data when the app is killed at any write', async () => {
       for (const { storage } of await attemptWithPersistentFailures()) {
-        expect([OLD_DATA, newData]).toContainEqual(await readStoredData(storage.relaunch()));
+        expect([OLD_DATA, newData]).toContainEqual(
+          await readStoredData(storage.createRelaunchedStorage()),
+        );
       }
     });
 
     test('leaves the data that it reported when any one write fails', async () => {
       for (const { storage, isRejected } of await attemptWithSingleFailures()) {
-        expect(await readStoredData(storage.relaunch())).toEqual(isRejected ? OLD_DATA : newData);
+        expect(await readStoredData(storage.createRelaunchedStorage())).toEqual(
+          isRejected ? OLD_DATA : newData,
+        );
       }
     });
 
@@ -138,7 +142,7 @@ describe.each([
     test('stores the new data on a retry', async () => {
       for (const { storage, stores } of await attemptWithPersistentFailures()) {
         await runAction(stores);
-        expect(await readStoredData(storage.relaunch())).toEqual(newData);
+        expect(await readStoredData(storage.createRelaunchedStorage())).toEqual(newData);
       }
     });
   });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
-import { addProduct } from '../productForm';
-import { MONDAY_EVENING, openTab, press, renderApp } from '../renderApp';
+import { addProduct } from '../productActions';
+import { MONDAY_EVENING, openTab, pressControl, renderApp } from '../renderApp';
 
 const retinol = createProductRecord({ name: 'Night Drops', ingredientsText: 'Squalane, Retinol' });
 const acid = createProductRecord({
@@ -17,7 +17,7 @@ const ceramideCream = createProductRecord({
 
 async function openEveningReport(options) {
   await renderApp({ time: MONDAY_EVENING, ...options });
-  await press(/No conflicts|\d (Avoid|Caution)|product not checked/);
+  await pressControl(/No conflicts|\d (Avoid|Caution)|product not checked/);
 }
 
 test('check 3: retinol and glycolic acid give 1 Avoid, and the report names both products', async () => {
@@ -25,9 +25,9 @@ test('check 3: retinol and glycolic acid give 1 Avoid, and the report names both
   await addProduct({ name: 'Product A', ingredients: 'Retinol', usage: 'Both' });
   await addProduct({ name: 'Product B', ingredients: 'glycolic acid', usage: 'PM' });
   await openTab('Routine');
-  await press('PM', 'radio');
+  await pressControl('PM', 'radio');
 
-  await press(/1 Avoid/);
+  await pressControl(/1 Avoid/);
 
   expect(screen.getByRole('heading', { name: 'Avoid' })).toBeOnTheScreen();
   expect(screen.getByText('Retinoid + AHA')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('check 4: ascorbic acid and niacinamide are listed as safe, with no warning
   await addProduct({ name: 'Product B', ingredients: 'niacinamide' });
   await openTab('Routine');
 
-  await press(/No conflicts/);
+  await pressControl(/No conflicts/);
 
   expect(screen.getByRole('heading', { name: 'Safe pairs confirmed' })).toBeOnTheScreen();
   expect(screen.getByText('Vitamin C + Niacinamide')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ test('check 5: retinol and glycolic acid in one product show no conflict', async
   await addProduct({ name: 'Product A', ingredients: 'retinol, glycolic acid' });
   await openTab('Routine');
 
-  await press(/No conflicts tonight/);
+  await pressControl(/No conflicts tonight/);
 
   expect(screen.queryByRole('heading', { name: /Avoid|Caution/ })).toBeNull();
 });
@@ -74,7 +74,7 @@ test('a free user sees the number of synergies, which leads to the Upgrade sheet
   await openEveningReport({ products: [retinol, ceramideCream] });
   expect(screen.queryByText('Retinoid + Ceramides')).toBeNull();
 
-  await press(/1 pair works better together/);
+  await pressControl(/1 pair works better together/);
 
   expect(screen.getByRole('heading', { name: 'Dewlayer Pro' })).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test('a retinoid gets the line on pregnancy', async () => {
 test('an unchecked product links to its form', async () => {
   await openEveningReport({ products: [{ ...ceramideCream, ingredientsText: '' }] });
 
-  await press(/Add its ingredients/);
+  await pressControl(/Add its ingredients/);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rich Cream');
 });
@@ -117,7 +117,7 @@ test('an unchecked product links to its form', async () => {
 test('a clear report links to the routine that has a conflict', async () => {
   await openEveningReport({ products: [retinol, { ...acid, weekdays: [0] }] });
 
-  await press(/a pair to avoid on Sunday evening/);
+  await pressControl(/a pair to avoid on Sunday evening/);
 
   expect(screen.getByText('Sunday PM')).toBeOnTheScreen();
   expect(screen.getByText('Retinoid + AHA')).toBeOnTheScreen();

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createJournalEntry } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
-import { type FakeServices, openTab, press, relaunchApp, renderApp, typeText } from '../renderApp';
+import {
+  type FakeServices,
+  openTab,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '../renderApp';
 
 const FIELD_LABEL = 'Type DELETE to confirm';
 
@@ -26,19 +33,19 @@ beforeEach(async () => {
   await openTab('Journal');
   expect(screen.getByRole('button', { name: /^Today, / })).toBeOnTheScreen();
   await openTab('Settings');
-  await press('Delete all data');
+  await pressControl('Delete all data');
 });
 
 test('check 11: typing DELETE empties the products, the journal and the routine', async () => {
   await typeText(FIELD_LABEL, 'DELETE');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 
   await expectEmptyTabs();
 });
 
 test('the data is still gone after a relaunch', async () => {
   await typeText(FIELD_LABEL, 'DELETE');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 
   await relaunchApp(services);
 
@@ -53,9 +60,9 @@ test.each(['', 'DELET', 'delete'])('the button is disabled for "%s"', async (tex
 
 test('the word must be typed again after Cancel', async () => {
   await typeText(FIELD_LABEL, 'DELETE');
-  await press('Cancel');
+  await pressControl('Cancel');
 
-  await press('Delete all data');
+  await pressControl('Delete all data');
 
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
 });
@@ -64,7 +71,7 @@ test('a failed write is reported in the dialog', async () => {
   services.storage.shouldFailWrites = true;
 
   await typeText(FIELD_LABEL, 'DELETE');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t delete/);
 });

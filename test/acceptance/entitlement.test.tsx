@@ -7,7 +7,7 @@ import { FakeStorage } from '../FakeStorage';
 import {
   advanceTime,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setAppState,
@@ -31,8 +31,8 @@ function queryUpgradeSheet() {
 }
 
 async function buyPro(): Promise<void> {
-  await press(/^Buy/);
-  await press('Continue');
+  await pressControl(/^Buy/);
+  await pressControl('Continue');
 }
 
 async function renderRefundedApp(productCount: number): Promise<void> {
@@ -46,15 +46,15 @@ describe('the free limit', () => {
     await renderApp();
     await openTab('Products');
     for (const name of ['Serum 1', 'Serum 2', 'Serum 3']) {
-      await press('Add');
+      await pressControl('Add');
       await typeText('Name', name);
-      await press('Save');
+      await pressControl('Save');
     }
 
-    await press('Add');
+    await pressControl('Add');
 
     expect(queryUpgradeSheet()).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.queryByLabelText('Name')).toBeNull();
     expect(getProductRows()).toHaveLength(3);
   });
@@ -62,11 +62,11 @@ describe('the free limit', () => {
   it('has room again after a product is deleted', async () => {
     await renderApp({ products: createProducts(3) });
     await openTab('Products');
-    await press(/^Serum 1/);
-    await press('Delete product');
-    await press('Delete');
+    await pressControl(/^Serum 1/);
+    await pressControl('Delete product');
+    await pressControl('Delete');
 
-    await press('Add');
+    await pressControl('Add');
 
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   });
@@ -74,12 +74,12 @@ describe('the free limit', () => {
   it('applies at Save when Pro is refunded while the form is open', async () => {
     const { billing } = await renderApp({ isPro: true, products: createProducts(3) });
     await openTab('Products');
-    await press('Add');
+    await pressControl('Add');
     await typeText('Name', 'Serum 4');
     billing.refundPurchase();
     await advanceTime(0);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(queryUpgradeSheet()).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Serum 4')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('a purchase from a locked feature', () => {
   it('continues into the form for a fourth product', async () => {
     await renderApp({ products: createProducts(3) });
     await openTab('Products');
-    await press('Add');
+    await pressControl('Add');
 
     await buyPro();
 
@@ -99,7 +99,7 @@ describe('a purchase from a locked feature', () => {
 
   it('continues into the runner', async () => {
     await renderApp({ products: createProducts(2) });
-    await press('Start routine');
+    await pressControl('Start routine');
 
     await buyPro();
 
@@ -108,9 +108,9 @@ describe('a purchase from a locked feature', () => {
 
   it('keeps an unsaved form', async () => {
     await renderApp();
-    await press('Add a product');
+    await pressControl('Add a product');
     await typeText('Name', 'Night Serum');
-    await press(/^Scan label/);
+    await pressControl(/^Scan label/);
 
     await buyPro();
 
@@ -122,19 +122,19 @@ describe('a reinstall', () => {
   it('check 10: unlocks Pro through Restore purchase', async () => {
     const services = await renderApp();
     await openTab('Settings');
-    await press('Upgrade');
+    await pressControl('Upgrade');
     await buyPro();
 
     services.billing.isSynced = false;
     await relaunchApp({ ...services, storage: new FakeStorage() });
     await openTab('Settings');
     expect(screen.getByText('Dewlayer Free')).toBeOnTheScreen();
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
     await openTab('Products');
-    await press('Add');
-    await press(/^Scan label/);
+    await pressControl('Add');
+    await pressControl(/^Scan label/);
     expect(queryUpgradeSheet()).toBeNull();
     expect(screen.queryByLabelText('Name')).toBeNull();
   });
@@ -177,16 +177,16 @@ describe('a refund with 5 products', () => {
   it('keeps them editable', async () => {
     await renderRefundedApp(5);
     await openTab('Products');
-    await press(/^Serum 5/);
+    await pressControl(/^Serum 5/);
     await typeText('Name', 'Serum 9');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Serum 9/ })).toBeOnTheScreen();
   });
 
   it('refuses a sixth', async () => {
     await renderRefundedApp(5);
     await openTab('Products');
-    await press('Add');
+    await pressControl('Add');
     expect(queryUpgradeSheet()).toBeOnTheScreen();
   });
 });

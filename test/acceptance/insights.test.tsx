@@ -5,7 +5,7 @@ import type { JournalEntry } from '@/domain/journal/journalEntry';
 import { createDailyEntries, repeatDay } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
 import { openJournal, queryButton } from '../journalActions';
-import { press } from '../renderApp';
+import { pressControl } from '../renderApp';
 
 type Day = Partial<JournalEntry>;
 
@@ -26,7 +26,7 @@ function openJournalWith(days: Day[], options: Parameters<typeof openJournal>[0]
 
 async function openInsights(...parameters: Parameters<typeof openJournalWith>) {
   await openJournalWith(...parameters);
-  await press(/^Insights, /);
+  await pressControl(/^Insights, /);
 }
 
 describe('the Insights link', () => {
@@ -61,7 +61,7 @@ describe('Insights', () => {
     const twoDayCycle: Day[] = [{ rating: 4, productIds: ['Cream'] }, { rating: 2 }];
     await openInsights(Array.from({ length: 7 }, () => twoDayCycle).flat());
 
-    await press('Next day', 'radio');
+    await pressControl('Next day', 'radio');
 
     expect(screen.getByRole('heading', { name: 'Worse days' })).toBeOnTheScreen();
     expect(screen.getByText('−2.0')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDailyEntries, createJournalEntry, repeatDay } from '../createJournalEntry';
 import { openJournal, queryButton } from '../journalActions';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, pressControl, renderApp } from '../renderApp';
 
 describe('without Pro', () => {
   beforeEach(() =>
@@ -14,15 +14,15 @@ describe('without Pro', () => {
   });
 
   it('explains the journal when the sheet is closed', async () => {
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Is your routine working?')).toBeOnTheScreen();
     expect(queryButton(/^Today, /)).toBeNull();
   });
 
   it('shows the kept entries after a purchase', async () => {
-    await press(/^Buy/);
-    await press('Continue');
+    await pressControl(/^Buy/);
+    await pressControl('Continue');
 
     expect(queryButton('Today, Okay')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('with Pro', () => {
     await openTab('Journal');
     storage.shouldFailReads = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(queryButton('Today, Okay')).toBeOnTheScreen();
   });

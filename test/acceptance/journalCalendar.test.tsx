@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createJournalEntry } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
 import { openJournal, queryButton, saveRating } from '../journalActions';
-import { press, typeText } from '../renderApp';
+import { pressControl, typeText } from '../renderApp';
 
 const products = [
   createProductRecord({ name: 'Sunday mask', weekdays: [0] }),
@@ -11,18 +11,18 @@ const products = [
 ];
 
 async function chooseDate(name: RegExp) {
-  await press(/change date$/);
-  await press(name, 'radio');
+  await pressControl(/change date$/);
+  await pressControl(name, 'radio');
 }
 
 describe('the calendar', () => {
   beforeEach(async () => {
     await openJournal({ products, journalEntries: [createJournalEntry('2027-01-05')] });
-    await press('Log today');
+    await pressControl('Log today');
   });
 
   it('marks logged days', async () => {
-    await press(/change date$/);
+    await pressControl(/change date$/);
 
     expect(screen.getByRole('radio', { name: /logged as/ })).toHaveAccessibleName(
       'Tuesday 5 January 2027, logged as Okay',
@@ -30,13 +30,13 @@ describe('the calendar', () => {
   });
 
   it('disables future days', async () => {
-    await press(/change date$/);
+    await pressControl(/change date$/);
 
     expect(screen.getByRole('radio', { name: 'Tuesday 12 January 2027' })).toBeDisabled();
   });
 
   it('disables future months', async () => {
-    await press(/change date$/);
+    await pressControl(/change date$/);
 
     expect(queryButton('Next month')).toBeDisabled();
   });
@@ -65,7 +65,7 @@ describe('the calendar', () => {
   it('asks to overwrite when the chosen date has an entry', async () => {
     await chooseDate(/^Tuesday 5 January/);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/already logged Tuesday 5 January 2027/)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { createDailyEntries, createJournalEntry, repeatDay } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
 import { openJournal, queryButton, saveRating } from '../journalActions';
-import { advanceTime, openTab, press, relaunchApp, renderApp } from '../renderApp';
+import { advanceTime, openTab, pressControl, relaunchApp, renderApp } from '../renderApp';
 import { pressAfterDelay } from '../runnerActions';
 import { switchTimeZone, TIME_ZONES } from '../timeZones';
 
@@ -33,7 +33,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   it("Monday's routine finished at 00:20 logs to Monday", async () => {
     const products = [createProductRecord({ name: 'Monday serum', weekdays: [1] })];
     await renderApp({ isPro: true, products, time: new Date('2027-01-11T23:50') });
-    await press('Start routine');
+    await pressControl('Start routine');
     await advanceTime(30 * MINUTE_MS);
     await pressAfterDelay('Finish');
 
@@ -56,7 +56,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
 
   it('an entry begun before midnight keeps its date', async () => {
     await openJournal({ time: new Date('2027-01-10T23:55') });
-    await press('Log today');
+    await pressControl('Log today');
 
     await advanceTime(10 * MINUTE_MS);
     await saveRating('Good');
@@ -73,7 +73,7 @@ describe.each([
   beforeEach(async () => {
     switchTimeZone(departureZone);
     const services = await openJournal({ time: new Date('2027-01-11T06:00') });
-    await press('Log today');
+    await pressControl('Log today');
     await saveRating('Good');
     switchTimeZone(arrivalZone);
     await relaunchApp(services);
@@ -85,9 +85,9 @@ describe.each([
   });
 
   it('that entry can still be edited', async () => {
-    await press('Tomorrow, Good');
+    await pressControl('Tomorrow, Good');
     await saveRating('Great');
-    await press('Overwrite');
+    await pressControl('Overwrite');
 
     expect(queryButton('Tomorrow, Great')).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe('after midnight on Tuesday', () => {
   ])('%s offers Monday', async (_description, journalEntries) => {
     await openJournal({ journalEntries, time: new Date('2027-01-12T00:20') });
 
-    await press('Log Monday');
+    await pressControl('Log Monday');
 
     expect(screen.getByText('Monday 11 January 2027')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createJournalEntry } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
 import { openJournal, queryButton, saveRating } from '../journalActions';
-import { advanceTime, openTab, press, relaunchApp, typeText } from '../renderApp';
+import { advanceTime, openTab, pressControl, relaunchApp, typeText } from '../renderApp';
 
 const TODAY = '2027-01-11';
 
@@ -20,7 +20,7 @@ function getCheckbox(name: string | RegExp) {
 describe('a new entry', () => {
   it('takes a rating and Save', async () => {
     await openJournal({ products });
-    await press('Log today');
+    await pressControl('Log today');
 
     await saveRating('Good');
 
@@ -29,10 +29,10 @@ describe('a new entry', () => {
 
   it('keeps its concerns, note and products after a relaunch', async () => {
     const services = await openJournal({ products });
-    await press('Log today');
-    await press('Dryness', 'checkbox');
+    await pressControl('Log today');
+    await pressControl('Dryness', 'checkbox');
     await typeText('Note (optional)', 'Tight cheeks');
-    await press('Night cream', 'checkbox');
+    await pressControl('Night cream', 'checkbox');
     await saveRating('Poor');
 
     await relaunchApp(services);
@@ -44,7 +44,7 @@ describe('a new entry', () => {
   it("pre-fills the products of the day's routines", async () => {
     await openJournal({ products });
 
-    await press('Log today');
+    await pressControl('Log today');
 
     expect(getCheckbox('Morning serum')).toBeChecked();
     expect(getCheckbox('Night cream')).toBeChecked();
@@ -56,25 +56,25 @@ describe('a new entry', () => {
       createProductRecord({ name: `Paused ${number}`, isPaused: true }),
     );
     await openJournal({ products: pausedProducts });
-    await press('Log today');
+    await pressControl('Log today');
 
-    await press('Show 2 more products');
+    await pressControl('Show 2 more products');
 
     expect(screen.getAllByRole('checkbox', { name: /^Paused/ })).toHaveLength(7);
   });
 
   it('asks for a rating', async () => {
     await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Pick a face/);
   });
 
   it("counts the note's characters", async () => {
     await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
 
     await typeText('Note (optional)', 'Calm');
 
@@ -83,7 +83,7 @@ describe('a new entry', () => {
 
   it('keeps a note over the limit and refuses the save', async () => {
     await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
     await typeText('Note (optional)', 'a'.repeat(501));
 
     await saveRating('Good');
@@ -94,17 +94,17 @@ describe('a new entry', () => {
 
   it('asks before Back discards it', async () => {
     await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
     await typeText('Note (optional)', 'Calm');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('stays on screen when the save fails', async () => {
     const services = await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
     await typeText('Note (optional)', 'Calm');
     services.storage.shouldFailWrites = true;
 
@@ -116,19 +116,19 @@ describe('a new entry', () => {
 
   it('is saved by a retry after a failed save', async () => {
     const services = await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
     services.storage.shouldFailWrites = true;
     await saveRating('Good');
     services.storage.shouldFailWrites = false;
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(queryButton('Today, Good')).toBeOnTheScreen();
   });
 
   it('survives a refund, and Save then offers Pro', async () => {
     const services = await openJournal();
-    await press('Log today');
+    await pressControl('Log today');
     await typeText('Note (optional)', 'Calm');
     services.billing.refundPurchase();
     await advanceTime(0);
@@ -145,7 +145,7 @@ describe('a saved entry', () => {
 
   it('check 9: saving another entry for today asks to overwrite', async () => {
     await openJournal({ journalEntries });
-    await press('Edit today');
+    await pressControl('Edit today');
 
     await saveRating('Great');
 
@@ -154,20 +154,20 @@ describe('a saved entry', () => {
 
   it('is replaced after the confirmation', async () => {
     await openJournal({ journalEntries });
-    await press('Edit today');
+    await pressControl('Edit today');
     await saveRating('Great');
 
-    await press('Overwrite');
+    await pressControl('Overwrite');
 
     expect(screen.getByRole('button', { name: /^Today, / })).toHaveAccessibleName(/Great/);
   });
 
   it('is unchanged after a cancelled overwrite', async () => {
     const services = await openJournal({ journalEntries });
-    await press('Edit today');
+    await pressControl('Edit today');
     await saveRating('Great');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await relaunchApp(services);
     await openTab('Journal');
 
@@ -177,7 +177,7 @@ describe('a saved entry', () => {
   it('pre-fills the form', async () => {
     await openJournal({ journalEntries });
 
-    await press(/^Today, /);
+    await pressControl(/^Today, /);
 
     expect(screen.getByRole('radio', { name: 'Poor' })).toBeChecked();
     expect(screen.getByDisplayValue('Stung')).toBeOnTheScreen();
@@ -185,21 +185,21 @@ describe('a saved entry', () => {
 
   it('is deleted after a confirmation', async () => {
     await openJournal({ journalEntries });
-    await press('Edit today');
+    await pressControl('Edit today');
 
-    await press('Delete entry');
-    await press('Delete');
+    await pressControl('Delete entry');
+    await pressControl('Delete');
 
     expect(screen.getByText('Start your skin journal')).toBeOnTheScreen();
   });
 
   it('stays on screen when the delete fails', async () => {
     const services = await openJournal({ journalEntries });
-    await press('Edit today');
+    await pressControl('Edit today');
     services.storage.shouldFailWrites = true;
 
-    await press('Delete entry');
-    await press('Delete');
+    await pressControl('Delete entry');
+    await pressControl('Delete');
 
     expect(screen.getByText('Couldn’t delete. Try again')).toBeOnTheScreen();
   });
@@ -210,7 +210,7 @@ describe('a saved entry', () => {
       journalEntries: [createJournalEntry(TODAY, { productIds: ['old'] })],
     });
 
-    await press('Edit today');
+    await pressControl('Edit today');
 
     expect(getCheckbox(/Old toner \(deleted\)/)).toBeChecked();
   });

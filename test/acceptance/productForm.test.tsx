@@ -1,12 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
-import { addProduct, fillProductForm } from '../productForm';
-import { advanceTime, openTab, press, renderApp, typeText } from '../renderApp';
+import { addProduct, fillProductForm } from '../productActions';
+import { advanceTime, getButton, openTab, pressControl, renderApp, typeText } from '../renderApp';
 
 const retinol = createProductRecord({ name: 'Night Drops', ingredientsText: 'Squalane, Retinol' });
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 describe('the preview', () => {
   test('names a clash with the shelf before saving', async () => {
@@ -29,7 +27,7 @@ describe('the preview', () => {
     await renderApp({ products: [retinol] });
     await fillProductForm({ name: 'Glow Tonic', ingredients: 'Aqua, Glycolic Acid' });
 
-    await press('AHA', 'switch');
+    await pressControl('AHA', 'switch');
 
     expect(screen.getByRole('switch', { name: 'AHA (off)' })).not.toBeChecked();
     expect(screen.queryByText(/Avoid with/)).toBeNull();
@@ -40,7 +38,7 @@ describe('the preview', () => {
     await fillProductForm({ name: 'Night Drops', ingredients: 'Squalane, Retlnol' });
     expect(screen.getByText('Did you mean Retinol?')).toBeOnTheScreen();
 
-    await press('Yes, use Retinol');
+    await pressControl('Yes, use Retinol');
 
     expect(screen.getByLabelText('Ingredients')).toHaveDisplayValue('Squalane, Retinol');
   });
@@ -49,8 +47,8 @@ describe('the preview', () => {
     await renderApp();
     await fillProductForm({ name: 'Night Drops', ingredients: 'Squalane, Retlnol' });
 
-    await press('No, keep Retlnol');
-    await press('Save');
+    await pressControl('No, keep Retlnol');
+    await pressControl('Save');
 
     expect(getButton(/^Night Drops/)).not.toHaveTextContent(/Not checked/);
   });
@@ -101,7 +99,7 @@ describe('saving', () => {
     await renderApp();
     await addProduct({ name: 'Night Drops', ingredients });
 
-    await press(/^Night Drops/);
+    await pressControl(/^Night Drops/);
 
     expect(screen.getByLabelText('Ingredients').props.value).toBe(ingredients);
   });
@@ -112,8 +110,8 @@ describe('leaving', () => {
     await renderApp();
     await fillProductForm({ name: 'Rose Mist' });
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rose Mist');
   });
@@ -121,11 +119,11 @@ describe('leaving', () => {
   test('saves nothing after "Discard"', async () => {
     await renderApp({ products: [retinol] });
     await openTab('Products');
-    await press(/^Night Drops/);
+    await pressControl(/^Night Drops/);
     await typeText('Name', 'Renamed');
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(getButton(/^Night Drops/)).toBeOnTheScreen();
   });
@@ -133,10 +131,10 @@ describe('leaving', () => {
   test('deletes a product after a confirmation', async () => {
     await renderApp({ products: [retinol] });
     await openTab('Products');
-    await press(/^Night Drops/);
+    await pressControl(/^Night Drops/);
 
-    await press('Delete product');
-    await press('Delete');
+    await pressControl('Delete product');
+    await pressControl('Delete');
 
     expect(screen.getByText('No products yet')).toBeOnTheScreen();
   });
@@ -146,33 +144,33 @@ describe('the schedule', () => {
   async function openSchedule() {
     await renderApp();
     await fillProductForm({ name: 'Rose Mist', ingredients: 'Aqua' });
-    await press(/Schedule/);
+    await pressControl(/Schedule/);
   }
 
   test('shows the chosen days in the product list', async () => {
     await openSchedule();
-    await press('Some days', 'radio');
-    await press(/^Saturday/, 'checkbox');
-    await press(/^Tuesday/, 'checkbox');
+    await pressControl('Some days', 'radio');
+    await pressControl(/^Saturday/, 'checkbox');
+    await pressControl(/^Tuesday/, 'checkbox');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Tue, Sat')).toBeOnTheScreen();
   });
 
   test('needs at least one day', async () => {
     await openSchedule();
-    await press('Some days', 'radio');
+    await pressControl('Some days', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 
   test('leaves a paused product out of the routine', async () => {
     await openSchedule();
-    await press('Pause', 'switch');
-    await press('Save');
+    await pressControl('Pause', 'switch');
+    await pressControl('Save');
 
     await openTab('Routine');
 
@@ -181,8 +179,8 @@ describe('the schedule', () => {
 
   test("overrides the texture's wait for one product", async () => {
     await openSchedule();
-    await press('Longer wait for this product');
-    await press('Save');
+    await pressControl('Longer wait for this product');
+    await pressControl('Save');
     await addProduct({ name: 'Rich Cream' });
 
     await openTab('Routine');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
-import { openTab, press, renderApp, typeText } from '../renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../renderApp';
 
 const SEARCH_LABEL = 'Search name, brand or ingredient';
 const products = [
@@ -23,7 +23,7 @@ test.each([
   ['Evening', 'Night Drops'],
   ['Paused', 'Spare Serum'],
 ])('the %s filter shows only %s', async (filterLabel, expectedName) => {
-  await press(filterLabel, 'radio');
+  await pressControl(filterLabel, 'radio');
 
   expect(listProductNames()).toEqual([expectedName]);
 });
@@ -37,7 +37,7 @@ test('a search narrows the list', async () => {
 test('a search without a match offers the whole list again', async () => {
   await typeText(SEARCH_LABEL, 'snail');
 
-  await press('Show all products');
+  await pressControl('Show all products');
 
   expect(listProductNames()).toHaveLength(3);
 });

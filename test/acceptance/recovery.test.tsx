@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createJournalEntry } from '../createJournalEntry';
 import { createProductRecord } from '../createProduct';
-import { type FakeServices, openTab, press, relaunchApp, renderApp } from '../renderApp';
+import { type FakeServices, openTab, pressControl, relaunchApp, renderApp } from '../renderApp';
 
 const NOTICE_NAME = /1 saved item couldn’t be read/;
 
@@ -27,7 +27,7 @@ describe('storage that cannot be read', () => {
   });
 
   test('gives further advice when the retry fails', async () => {
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/restart your phone/);
   });
@@ -35,7 +35,7 @@ describe('storage that cannot be read', () => {
   test('opens with its data when the retry succeeds', async () => {
     services.storage.shouldFailReads = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Rose Toner')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ test('data from a newer version asks for an update and is not changed', async ()
   const initialValues = new Map(services.storage.values);
 
   await relaunchApp(services);
-  await press('Check again');
+  await pressControl('Check again');
 
   expect(screen.getByRole('heading', { name: /^Update Dewlayer/ })).toBeOnTheScreen();
   expect(services.storage.values).toEqual(initialValues);
@@ -56,7 +56,7 @@ test('data without its root key can be recovered', async () => {
   services.storage.values.delete('root');
   await relaunchApp(services);
 
-  await press('Recover my data');
+  await pressControl('Recover my data');
 
   expect(screen.getByText('Rose Toner')).toBeOnTheScreen();
 });
@@ -73,8 +73,8 @@ describe('an unreadable product', () => {
   });
 
   test('is not announced again after the notice is hidden', async () => {
-    await press(NOTICE_NAME);
-    await press('Hide this notice');
+    await pressControl(NOTICE_NAME);
+    await pressControl('Hide this notice');
 
     await relaunchApp(services);
 
@@ -94,8 +94,8 @@ describe('after the notice about a journal month is hidden', () => {
   beforeEach(async () => {
     services.storage.values.set('g2:journal:2027-01', 'damaged');
     await openTab('Journal');
-    await press(NOTICE_NAME);
-    await press('Hide this notice');
+    await pressControl(NOTICE_NAME);
+    await pressControl('Hide this notice');
   });
 
   test.each(['g2:product:1', 'g2:settings'])('an unreadable %s is announced', async (key) => {
@@ -109,8 +109,8 @@ describe('after the notice about a journal month is hidden', () => {
   test('hiding a later notice before the journal loads keeps both hidden', async () => {
     services.storage.values.set('g2:product:1', 'damaged');
     await relaunchApp(services);
-    await press(NOTICE_NAME);
-    await press('Hide this notice');
+    await pressControl(NOTICE_NAME);
+    await pressControl('Hide this notice');
 
     await openTab('Journal');
 
@@ -133,13 +133,13 @@ describe('a render error', () => {
   afterEach(() => consoleError.mockRestore());
 
   test('returns to the routine on a retry', async () => {
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Rose Toner')).toBeOnTheScreen();
   });
 
   test('still allows a backup', async () => {
-    await press('Save a backup');
+    await pressControl('Save a backup');
 
     expect(services.backupFiles.sharedFiles[0].text).toContain('Rose Toner');
   });

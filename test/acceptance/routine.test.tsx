@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
-import { addProduct } from '../productForm';
+import { addProduct } from '../productActions';
 import {
   createFakeServices,
   MONDAY_EVENING,
+  getButton,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setAppState,
@@ -20,7 +21,6 @@ const acid = createProductRecord({
 });
 const plainSerum = createProductRecord({ name: 'Plain Serum' });
 
-const getButton = (name) => screen.getByRole('button', { name });
 const listSteps = () =>
   screen
     .queryAllByRole('button', { name: /^Step \d/ })
@@ -40,7 +40,7 @@ test('an empty routine leads to the product form', async () => {
   await renderApp();
   expect(screen.getByText('Add a product to build your routine')).toBeOnTheScreen();
 
-  await press('Add a product');
+  await pressControl('Add a product');
 
   expect(screen.getByRole('heading', { name: 'New product' })).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ test('a routine is still there after a relaunch', async () => {
 test('a retinoid saved for the morning appears in the evening with its note', async () => {
   await renderApp({ products: [{ ...retinol, usage: 'am' }] });
 
-  await press('PM', 'radio');
+  await pressControl('PM', 'radio');
 
   expect(getButton(/^Step 1: Night Drops.*Evenings only/)).toBeOnTheScreen();
 });
@@ -126,7 +126,7 @@ describe('the week row', () => {
   test('changes the steps', async () => {
     await renderApp({ time: MONDAY_EVENING, products: [retinol, tuesdayAcid] });
 
-    await press(/^Tuesday/, 'radio');
+    await pressControl(/^Tuesday/, 'radio');
 
     expect(listSteps()).toEqual(['Step 1: Glow Tonic', 'Step 2: Night Drops']);
   });
@@ -134,8 +134,8 @@ describe('the week row', () => {
   test('changes the day of the report', async () => {
     await renderApp({ time: MONDAY_EVENING, products: [retinol, tuesdayAcid] });
 
-    await press(/^Tuesday/, 'radio');
-    await press(/1 Avoid/);
+    await pressControl(/^Tuesday/, 'radio');
+    await pressControl(/1 Avoid/);
 
     expect(screen.getByText('Tuesday PM')).toBeOnTheScreen();
   });

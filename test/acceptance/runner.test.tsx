@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { App } from '@/app/App';
 
 import { queryButton, saveRating } from '../journalActions';
-import { advanceTime, openTab, press, relaunchApp, setAppState } from '../renderApp';
+import { advanceTime, openTab, pressControl, relaunchApp, setAppState } from '../renderApp';
 import {
   CREAM,
   leaveRunner,
@@ -41,9 +41,9 @@ describe('steps', () => {
   it('keeps the wait running after Back', async () => {
     await startWait();
 
-    await press('Back');
+    await pressControl('Back');
     await advanceTime(18_000);
-    await press('Resume routine');
+    await pressControl('Resume routine');
 
     expect(screen.getByText('42 s')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('steps', () => {
   it('goes straight to the next step after a zero wait', async () => {
     const { notifications } = await startRoutine({ products: [SERUM_WITHOUT_WAIT, CREAM] });
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(getHeading('Step 2 of 2')).toBeOnTheScreen();
     expect(notifications.scheduled).toEqual([]);
@@ -68,7 +68,7 @@ describe('steps', () => {
   it('finishes a one-step routine without a wait', async () => {
     await startRoutine({ products: [SERUM] });
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(getHeading('Morning routine done')).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('steps', () => {
   it('counts a skipped product on the finished screen', async () => {
     await startRoutine();
 
-    await press('Skip');
+    await pressControl('Skip');
     await pressAfterDelay('Finish');
 
     expect(screen.getByText('1 product applied, 1 skipped')).toBeOnTheScreen();
@@ -86,13 +86,13 @@ describe('steps', () => {
     await startRoutine();
     await leaveRunner();
     await openTab('Products');
-    await press(/^Barrier Cream/);
-    await press('Delete product');
-    await press('Delete');
+    await pressControl(/^Barrier Cream/);
+    await pressControl('Delete product');
+    await pressControl('Delete');
 
     await openTab('Routine');
-    await press('Resume routine');
-    await press('Skip');
+    await pressControl('Resume routine');
+    await pressControl('Skip');
 
     expect(getHeading('Barrier Cream')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('steps', () => {
     const { storage } = await startRoutine();
     storage.shouldFailWrites = true;
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByText("Couldn't save. Try again")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe('a double tap on Next', () => {
     await startWait();
 
     await advanceTime(150);
-    await press('Skip wait');
+    await pressControl('Skip wait');
 
     expect(screen.getByText('60 s')).toBeOnTheScreen();
   });
@@ -121,9 +121,9 @@ describe('a double tap on Next', () => {
   it('advances one step after a zero wait', async () => {
     await startRoutine({ products: [SERUM_WITHOUT_WAIT, CREAM] });
 
-    await press('Next');
+    await pressControl('Next');
     await advanceTime(150);
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(getHeading('Step 2 of 2')).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('restoring', () => {
 it("logs Monday's routine to Monday when it starts and finishes at 00:20", async () => {
   const mondaySerum = { ...SERUM, weekdays: [1 as const] };
   await startRoutine({ products: [mondaySerum], time: new Date(2027, 0, 12, 0, 20) });
-  await press('Finish');
+  await pressControl('Finish');
 
   await pressAfterDelay('Log today in journal');
   await saveRating('Good');
@@ -190,7 +190,7 @@ it('keeps the screen awake only until the run is finished', async () => {
   const { device } = await startRoutine({ products: [SERUM] });
   expect(device.isScreenAwake).toBe(true);
 
-  await press('Finish');
+  await pressControl('Finish');
 
   expect(device.isScreenAwake).toBe(false);
 });

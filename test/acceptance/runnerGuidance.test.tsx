@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
-import { MONDAY_EVENING, press } from '../renderApp';
+import { MONDAY_EVENING, pressControl } from '../renderApp';
 import { CREAM, SERUM, startRoutine, startWait } from '../runnerActions';
 
 const CLEANSER = createProductRecord({ name: 'Gel Wash', category: 'cleanser', texture: 'gel' });
@@ -55,7 +55,7 @@ describe('the warning tag', () => {
   it('is absent after the other product was skipped', async () => {
     await startRoutine({ products: [ACID_TONER, RETINOL], time: MONDAY_EVENING });
 
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(screen.queryByText(/^Avoid with/)).toBeNull();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createProductRecord } from '../createProduct';
 import { queryButton } from '../journalActions';
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 import { pressAfterDelay, startRoutine } from '../runnerActions';
 
 const WEDNESDAY_EVENING = new Date(2027, 0, 13, 21);
@@ -46,8 +46,8 @@ describe("another weekday's routine, run on Wednesday", () => {
 
   async function finishRoutine(weekdayName: RegExp) {
     await renderApp({ isPro: true, products, time: WEDNESDAY_EVENING });
-    await press(weekdayName, 'radio');
-    await press('Start routine');
+    await pressControl(weekdayName, 'radio');
+    await pressControl('Start routine');
     await pressAfterDelay('Finish');
   }
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 
 import type { FakeNotifications } from '../../dev/FakeNotifications';
-import { advanceTime, createFakeServices, openTab, press, setAppState } from '../renderApp';
+import { advanceTime, createFakeServices, openTab, pressControl, setAppState } from '../renderApp';
 import { leaveRunner, pressAfterDelay, startRoutine, startWait } from '../runnerActions';
 
 const PERMISSION_HEADING = { name: 'Know when the wait is over' };
@@ -17,7 +17,7 @@ function createServicesWith(fields: Partial<FakeNotifications>) {
 it('check 6: the countdown shows 60 s, and a notification arrives at zero in the background', async () => {
   const { notifications } = await startRoutine();
 
-  await press('Next');
+  await pressControl('Next');
   expect(screen.getByText('60 s')).toBeOnTheScreen();
 
   await setAppState('background');
@@ -44,7 +44,7 @@ it('cancels the notification on Stop', async () => {
   const { notifications } = await startWait();
   expect(notifications.scheduled).toHaveLength(1);
 
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(notifications.scheduled).toEqual([]);
   expect(screen.getByRole('button', { name: 'Start routine' })).toBeOnTheScreen();
@@ -55,7 +55,7 @@ it('cancels the notification when notifications are turned off in mid-wait', asy
   await leaveRunner();
   await openTab('Settings');
 
-  await press('Notifications', 'switch');
+  await pressControl('Notifications', 'switch');
 
   expect(notifications.scheduled).toEqual([]);
 });
@@ -80,6 +80,19 @@ it('opens the runner when the notification is tapped', async () => {
   expect(screen.getByRole('heading', { name: 'Step 2 of 2' })).toBeOnTheScreen();
 });
 
+it('leaves an open form alone when the notification is tapped', async () => {
+  const { notifications } = await startWait();
+  await leaveRunner();
+  await openTab('Products');
+  await pressControl('Add');
+  await advanceTime(60_000);
+
+  act(() => notifications.tapLastDelivered());
+  await advanceTime(0);
+
+  expect(screen.getByRole('heading', { name: 'New product' })).toBeOnTheScreen();
+});
+
 describe('permission', () => {
   it('is not mentioned before the first wait', async () => {
     await startRoutine({ services: createServicesWith({ permission: 'requestable' }) });
@@ -100,7 +113,7 @@ describe('permission', () => {
     const services = createServicesWith({ permission: 'requestable' });
     await startWait({ services });
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(services.notifications.scheduled).toMatchObject([{ id: 'wait-ended' }]);
   });
@@ -109,7 +122,7 @@ describe('permission', () => {
     const services = createServicesWith({ permission: 'requestable' });
     await startWait({ services });
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(screen.queryByRole('heading', PERMISSION_HEADING)).not.toBeOnTheScreen();
     expect(services.notifications.promptCount).toBe(0);
@@ -130,7 +143,7 @@ describe('permission', () => {
     const services = createServicesWith({ canScheduleExactly: false });
     await startWait({ services });
 
-    await press(/Notifications may be late/);
+    await pressControl(/Notifications may be late/);
 
     expect(services.notifications.exactAlarmSettingsOpenCount).toBe(1);
   });

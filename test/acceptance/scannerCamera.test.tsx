@@ -3,23 +3,23 @@ import { act, screen } from '@testing-library/react-native';
 import { CAPTURE_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from '@/screens/products/scanner/scanLabel';
 import { CAMERA_START_TIMEOUT_MS } from '@/screens/products/scanner/useLabelCapture';
 
-import { advanceTime, press, setAppState, typeText } from '../renderApp';
-import { captureText, getListedNames, openProductForm } from '../scannerSteps';
+import { advanceTime, pressControl, setAppState, typeText } from '../renderApp';
+import { captureText, getListedNames, openProductForm } from '../scannerActions';
 
 describe('camera permission', () => {
   it('check 7: a denied permission shows the explanation and a settings link, and typing works', async () => {
     const { camera, device } = await openProductForm();
     camera.permission = 'blocked';
 
-    await press('Scan label');
+    await pressControl('Scan label');
     expect(screen.getByText(/needs the camera to read a label/)).toBeOnTheScreen();
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(device.systemSettingsOpenCount).toBe(1);
 
-    await press('Type the ingredients');
+    await pressControl('Type the ingredients');
     await typeText('Name', 'Night serum');
     await typeText('Ingredients', 'Aqua, Retinol');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Night serum.*2 ingredients/ })).toBeOnTheScreen();
   });
 
@@ -27,7 +27,7 @@ describe('camera permission', () => {
     const { camera } = await openProductForm();
     camera.permission = 'undetermined';
 
-    await press('Scan label');
+    await pressControl('Scan label');
 
     expect(screen.getByText(/uses the camera to read/)).toBeOnTheScreen();
     expect(camera.permission).toBe('undetermined');
@@ -36,9 +36,9 @@ describe('camera permission', () => {
   it('opens the camera when the request is granted', async () => {
     const { camera } = await openProductForm();
     camera.permission = 'undetermined';
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -47,9 +47,9 @@ describe('camera permission', () => {
     const { camera } = await openProductForm();
     camera.permission = 'undetermined';
     camera.permissionAnswer = 'blocked';
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Ask me again' })).toBeNull();
@@ -58,9 +58,9 @@ describe('camera permission', () => {
   it('repeats a denied request while the system allows it', async () => {
     const { camera } = await openProductForm();
     camera.permission = 'denied';
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Ask me again');
+    await pressControl('Ask me again');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -68,7 +68,7 @@ describe('camera permission', () => {
   it('opens the camera after the permission is granted in the system settings', async () => {
     const { camera } = await openProductForm();
     camera.permission = 'blocked';
-    await press('Scan label');
+    await pressControl('Scan label');
 
     await setAppState('background');
     camera.permission = 'granted';
@@ -83,7 +83,7 @@ describe('camera', () => {
     const { camera } = await openProductForm();
     camera.startResult = 'pending';
 
-    await press('Scan label');
+    await pressControl('Scan label');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   });
@@ -91,20 +91,20 @@ describe('camera', () => {
   it('takes one photo when the shutter is pressed twice', async () => {
     const { camera } = await openProductForm();
     camera.captureDelayMs = 500;
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Take photo');
-    await press('Take photo');
+    await pressControl('Take photo');
+    await pressControl('Take photo');
 
     expect(camera.captureCount).toBe(1);
   });
 
   it('passes the torch and zoom switches to the preview', async () => {
     const { camera } = await openProductForm();
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Torch', 'switch');
-    await press('Zoom', 'switch');
+    await pressControl('Torch', 'switch');
+    await pressControl('Zoom', 'switch');
 
     expect(camera.previewProps).toMatchObject({ isTorchOn: true, isZoomedIn: true });
   });
@@ -112,9 +112,9 @@ describe('camera', () => {
   it('releases the camera while it reads the photo', async () => {
     const { camera, textRecognizer } = await openProductForm();
     textRecognizer.delayMs = 1_000;
-    await press('Scan label');
+    await pressControl('Scan label');
 
-    await press('Take photo');
+    await pressControl('Take photo');
 
     expect(screen.getByText('Reading the label…')).toBeOnTheScreen();
     expect(camera.previewProps).toBeNull();
@@ -124,7 +124,7 @@ describe('camera', () => {
 describe('scan failures', () => {
   it('reports a camera error', async () => {
     const { camera } = await openProductForm();
-    await press('Scan label');
+    await pressControl('Scan label');
 
     act(() => camera.previewProps?.onError());
 
@@ -134,7 +134,7 @@ describe('scan failures', () => {
   it('reports a camera that never becomes ready', async () => {
     const { camera } = await openProductForm();
     camera.startResult = 'pending';
-    await press('Scan label');
+    await pressControl('Scan label');
 
     await advanceTime(CAMERA_START_TIMEOUT_MS);
 
@@ -144,10 +144,10 @@ describe('scan failures', () => {
   it('restarts the camera on a retry', async () => {
     const { camera } = await openProductForm();
     camera.startResult = 'error';
-    await press('Scan label');
+    await pressControl('Scan label');
     camera.startResult = 'ready';
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -155,8 +155,8 @@ describe('scan failures', () => {
   it('reports a recognition timeout', async () => {
     const { textRecognizer } = await openProductForm();
     textRecognizer.delayMs = 2 * RECOGNITION_TIMEOUT_MS;
-    await press('Scan label');
-    await press('Take photo');
+    await pressControl('Scan label');
+    await pressControl('Take photo');
 
     await advanceTime(RECOGNITION_TIMEOUT_MS);
 
@@ -165,7 +165,7 @@ describe('scan failures', () => {
 
   it('refuses text past the length limit', async () => {
     const services = await openProductForm();
-    await press('Scan label');
+    await pressControl('Scan label');
 
     await captureText(services, 'Aqua, Glycerin,\n'.repeat(2_000));
 
@@ -174,11 +174,11 @@ describe('scan failures', () => {
 
   it('offers a retry when the photo has no ingredients', async () => {
     const services = await openProductForm();
-    await press('Scan label');
+    await pressControl('Scan label');
     await captureText(services, '');
     expect(screen.getByText('No ingredients found. Try better light')).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
     await captureText(services, 'Ingredients: Aqua, Retinol');
 
     expect(getListedNames()).toEqual(['Aqua', 'Retinol']);
@@ -189,8 +189,8 @@ describe('photo deletion', () => {
   it('deletes a photo that is written after the capture timeout', async () => {
     const { camera } = await openProductForm();
     camera.captureDelayMs = 2 * CAPTURE_TIMEOUT_MS;
-    await press('Scan label');
-    await press('Take photo');
+    await pressControl('Scan label');
+    await pressControl('Take photo');
 
     await advanceTime(camera.captureDelayMs);
 
@@ -200,10 +200,10 @@ describe('photo deletion', () => {
   it('deletes a photo that is written after the user leaves', async () => {
     const { camera } = await openProductForm();
     camera.captureDelayMs = 1_000;
-    await press('Scan label');
-    await press('Take photo');
+    await pressControl('Scan label');
+    await pressControl('Take photo');
 
-    await press('Back');
+    await pressControl('Back');
     await advanceTime(camera.captureDelayMs);
 
     expect(camera).toMatchObject({ captureCount: 1, photoUris: [] });
@@ -212,10 +212,10 @@ describe('photo deletion', () => {
   it('deletes the photo when the user leaves during recognition', async () => {
     const { camera, textRecognizer } = await openProductForm();
     textRecognizer.delayMs = 1_000;
-    await press('Scan label');
-    await press('Take photo');
+    await pressControl('Scan label');
+    await pressControl('Take photo');
 
-    await press('Back');
+    await pressControl('Back');
     await advanceTime(textRecognizer.delayMs);
 
     expect(camera).toMatchObject({ captureCount: 1, photoUris: [] });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, type FakeServices, press, typeText } from '../renderApp';
-import { captureText, getListedNames, openProductForm } from '../scannerSteps';
+import { advanceTime, type FakeServices, pressControl, typeText } from '../renderApp';
+import { captureText, getListedNames, openProductForm } from '../scannerActions';
 
 async function openReview(labelText: string): Promise<FakeServices> {
   const services = await openProductForm();
-  await press('Scan label');
+  await pressControl('Scan label');
   await captureText(services, labelText);
   return services;
 }
@@ -15,7 +15,7 @@ describe('scan review', () => {
     await openReview('Ingredients: Aqua, Niacinamide, Glycerin');
     expect(getListedNames()).toEqual(['Aqua', 'Niacinamide', 'Glycerin']);
 
-    await press('Add to product');
+    await pressControl('Add to product');
 
     expect(screen.getByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Niacinamide, Glycerin');
   });
@@ -29,8 +29,8 @@ describe('scan review', () => {
   it('leaves out an item that is switched off', async () => {
     await openReview('Ingredients: Aqua, Niacinamide, Glycerin');
 
-    await press('Keep Niacinamide', 'switch');
-    await press('Add to product');
+    await pressControl('Keep Niacinamide', 'switch');
+    await pressControl('Add to product');
 
     expect(screen.getByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Glycerin');
   });
@@ -38,8 +38,8 @@ describe('scan review', () => {
   it('disables "Add to product" when every item is switched off', async () => {
     await openReview('Ingredients: Aqua, Glycerin');
 
-    await press('Keep Aqua', 'switch');
-    await press('Keep Glycerin', 'switch');
+    await pressControl('Keep Aqua', 'switch');
+    await pressControl('Keep Glycerin', 'switch');
 
     expect(screen.getByRole('button', { name: 'Add to product' })).toBeDisabled();
   });
@@ -54,7 +54,7 @@ describe('scan review', () => {
   it('undoes a correction', async () => {
     await openReview('Ingredients: Aqua, Retlnol, Glycerin');
 
-    await press(/Undo/);
+    await pressControl(/Undo/);
 
     expect(getListedNames()).toEqual(['Aqua', 'Retlnol', 'Glycerin']);
   });
@@ -62,9 +62,9 @@ describe('scan review', () => {
   it.each(['Done', 'Close'])('keeps an edited name after "%s"', async (buttonName) => {
     await openReview('Ingredients: Aqua, Glycerin');
 
-    await press('Edit Glycerin');
+    await pressControl('Edit Glycerin');
     await typeText('Name on the label', ' Squalane ');
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(getListedNames()).toEqual(['Aqua', 'Squalane']);
   });
@@ -72,9 +72,9 @@ describe('scan review', () => {
   it('ignores an edit to a blank name', async () => {
     await openReview('Ingredients: Aqua, Glycerin');
 
-    await press('Edit Glycerin');
+    await pressControl('Edit Glycerin');
     await typeText('Name on the label', ' ');
-    await press('Done');
+    await pressControl('Done');
 
     expect(getListedNames()).toEqual(['Aqua', 'Glycerin']);
   });
@@ -89,10 +89,10 @@ describe('scan review', () => {
     const services = await openProductForm();
     await typeText('Name', 'Night serum');
     await typeText('Ingredients', 'Aqua, Glycerin');
-    await press('Scan label');
+    await pressControl('Scan label');
     await captureText(services, 'Ingredients: Aqua, Glycerin, Retinol');
 
-    await press('Add to product');
+    await pressControl('Add to product');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night serum');
     expect(screen.getByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Glycerin, Retinol');
@@ -101,7 +101,7 @@ describe('scan review', () => {
   it('asks before it discards the list', async () => {
     await openReview('Ingredients: Aqua, Glycerin');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('further captures', () => {
   it('merges a second capture by its overlap', async () => {
     const services = await openReview('Ingredients: Aqua, Glycerin, Squalane');
 
-    await press('Scan the rest of the label');
+    await pressControl('Scan the rest of the label');
     await captureText(services, 'Glycerin, Squalane, Retinol, Tocopherol');
 
     expect(getListedNames()).toEqual(['Aqua', 'Glycerin', 'Squalane', 'Retinol', 'Tocopherol']);
@@ -120,7 +120,7 @@ describe('further captures', () => {
   it('says that the order is unknown when the captures do not overlap', async () => {
     const services = await openReview('Ingredients: Aqua, Glycerin, Squalane');
 
-    await press('Scan the rest of the label');
+    await pressControl('Scan the rest of the label');
     await captureText(services, 'Panthenol, Lactic Acid, Tocopherol');
 
     expect(screen.getByText(/the label’s order is unknown/)).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe('further captures', () => {
   it('replaces the list on a retake', async () => {
     const services = await openReview('Ingredients: Aqua, Glycerin');
 
-    await press('Retake');
+    await pressControl('Retake');
     await captureText(services, 'Ingredients: Squalane, Retinol');
 
     expect(getListedNames()).toEqual(['Squalane', 'Retinol']);
@@ -137,10 +137,10 @@ describe('further captures', () => {
 
   it('keeps the list when a second capture fails', async () => {
     const services = await openReview('Ingredients: Aqua, Glycerin');
-    await press('Scan the rest of the label');
+    await pressControl('Scan the rest of the label');
     await captureText(services, '');
 
-    await press('Back to the list');
+    await pressControl('Back to the list');
 
     expect(getListedNames()).toEqual(['Aqua', 'Glycerin']);
   });
@@ -148,10 +148,10 @@ describe('further captures', () => {
   it('ignores the result of a retake that the user left', async () => {
     const services = await openReview('Ingredients: Aqua, Glycerin');
     services.textRecognizer.delayMs = 1_000;
-    await press('Retake');
+    await pressControl('Retake');
     await captureText(services, 'Ingredients: Squalane, Retinol');
 
-    await press('Back');
+    await pressControl('Back');
     await advanceTime(services.textRecognizer.delayMs);
 
     expect(getListedNames()).toEqual(['Aqua', 'Glycerin']);

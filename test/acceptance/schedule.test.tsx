@@ -5,7 +5,7 @@ import {
   advanceTime,
   createFakeServices,
   MONDAY_EVENING,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   typeText,
@@ -18,7 +18,7 @@ const peroxide = createNightlyRecord('Benzoyl Peroxide', { usage: 'both' });
 
 async function openPreview(products = [retinol, acid], services = createFakeServices()) {
   await renderApp({ products, services, time: MONDAY_EVENING });
-  await press(/\d Avoid/);
+  await pressControl(/\d Avoid/);
   await pressFirst(/^Fix my week/);
   return services;
 }
@@ -29,7 +29,7 @@ async function pressFirst(name: RegExp) {
 }
 
 async function toggleDay(weekdayName: string, productName: string) {
-  await press(`${weekdayName}, ${productName}`, 'checkbox');
+  await pressControl(`${weekdayName}, ${productName}`, 'checkbox');
 }
 
 /** Returns which of the retinol and the acid are steps of the routine on screen. */
@@ -119,7 +119,7 @@ describe('editing the days', () => {
     await openPreview();
     await toggleDay('Monday', 'Retinol');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -129,7 +129,7 @@ describe('editing the days', () => {
     await toggleDay('Monday', 'Retinol');
     await toggleDay('Monday', 'Glycolic Acid');
 
-    await press('Use this plan');
+    await pressControl('Use this plan');
 
     expect(listVisibleSteps()).toEqual(['Glycolic Acid']);
   });
@@ -139,7 +139,7 @@ describe('applying the plan', () => {
   test('changes the routine, also after a relaunch', async () => {
     const services = await openPreview();
 
-    await press('Use this plan');
+    await pressControl('Use this plan');
     await relaunchApp(services);
 
     expect(listVisibleSteps()).toEqual(['Retinol']);
@@ -149,7 +149,7 @@ describe('applying the plan', () => {
     const services = await openPreview();
     const valuesBefore = new Map(services.storage.values);
 
-    await press('Keep my routine');
+    await pressControl('Keep my routine');
 
     expect(services.storage.values).toEqual(valuesBefore);
     expect(listVisibleSteps()).toEqual(['Retinol', 'Glycolic Acid']);
@@ -160,7 +160,7 @@ describe('applying the plan', () => {
     await toggleDay('Monday', 'Retinol');
     services.storage.shouldFailWrites = true;
 
-    await press('Use this plan');
+    await pressControl('Use this plan');
 
     expect(screen.getByText("Couldn't save. Try again")).toBeOnTheScreen();
     expect(screen.getByText('Every night → 3 nights a week')).toBeOnTheScreen();
@@ -168,9 +168,9 @@ describe('applying the plan', () => {
 
   test('Undo restores every schedule', async () => {
     const services = await openPreview();
-    await press('Use this plan');
+    await pressControl('Use this plan');
 
-    await press('Undo');
+    await pressControl('Undo');
     await relaunchApp(services, 24 * 60 * 60 * 1000);
 
     expect(listVisibleSteps()).toEqual(['Retinol', 'Glycolic Acid']);
@@ -178,12 +178,12 @@ describe('applying the plan', () => {
 
   test('a failed Undo can be retried', async () => {
     const services = await openPreview();
-    await press('Use this plan');
+    await pressControl('Use this plan');
     services.storage.shouldFailWrites = true;
-    await press('Undo');
+    await pressControl('Undo');
     services.storage.shouldFailWrites = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listVisibleSteps()).toEqual(['Retinol', 'Glycolic Acid']);
   });
@@ -219,9 +219,9 @@ describe('a finding that cannot be removed', () => {
   test('leads to the product, and there is nothing to fix once its clash is gone', async () => {
     await openPreview([tretinoin, createNightlyRecord('Glycolic Acid', { name: 'Toner' })]);
 
-    await press('Edit Toner');
+    await pressControl('Edit Toner');
     await typeText('Ingredients', 'Aqua, Glycerin');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: 'Nothing to fix' })).toBeOnTheScreen();
   });

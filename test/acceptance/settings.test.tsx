@@ -6,7 +6,7 @@ import {
   advanceTime,
   createFakeServices,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setAppState,
@@ -38,12 +38,12 @@ it.each([
 describe('wait times', () => {
   it('uses a changed wait in a run after a relaunch', async () => {
     const services = await openSettings({ isPro: true, products: [SERUM, CREAM] });
-    await press('Wait times');
+    await pressControl('Wait times');
 
-    await press('Longer wait for Serum');
+    await pressControl('Longer wait for Serum');
     await relaunchApp(services);
-    await press('Start routine');
-    await press('Next');
+    await pressControl('Start routine');
+    await pressControl('Next');
 
     expect(screen.getByText('1:30')).toBeOnTheScreen();
   });
@@ -51,9 +51,9 @@ describe('wait times', () => {
   it('resets every wait to its default', async () => {
     const waitSecByTexture = { ...DEFAULT_SETTINGS.waitSecByTexture, water: 0, oil: 600 };
     await openSettings({ settings: { ...DEFAULT_SETTINGS, waitSecByTexture } });
-    await press('Wait times');
+    await pressControl('Wait times');
 
-    await press('Reset to defaults');
+    await pressControl('Reset to defaults');
 
     expect(screen.getByText('30 s')).toBeOnTheScreen();
     expect(screen.getByText('5 min')).toBeOnTheScreen();
@@ -61,10 +61,10 @@ describe('wait times', () => {
 
   it('keeps the wait and says so when the write fails', async () => {
     const { storage } = await openSettings();
-    await press('Wait times');
+    await pressControl('Wait times');
     storage.shouldFailWrites = true;
 
-    await press('Longer wait for Oil');
+    await pressControl('Longer wait for Oil');
 
     expect(screen.getByText("Couldn't save. Try again")).toBeOnTheScreen();
     expect(screen.getByText('5 min')).toBeOnTheScreen();
@@ -74,10 +74,10 @@ describe('wait times', () => {
 describe('reminders', () => {
   it('schedules a daily reminder at the chosen time for a free user', async () => {
     const { notifications } = await openSettings();
-    await press(/Evening reminder/);
+    await pressControl(/Evening reminder/);
 
     await typeText('Time', '22:15');
-    await press('Save reminder');
+    await pressControl('Save reminder');
 
     expect(notifications.scheduled).toMatchObject([
       { id: 'reminder-pm', fireAt: new Date(2027, 0, 11, 22, 15), isDaily: true },
@@ -88,19 +88,19 @@ describe('reminders', () => {
     const services = createFakeServices();
     services.notifications.permission = 'requestable';
     await openSettings({ services });
-    await press(/Morning reminder/);
+    await pressControl(/Morning reminder/);
     expect(services.notifications.promptCount).toBe(0);
 
-    await press('Save reminder');
+    await pressControl('Save reminder');
 
     expect(services.notifications.scheduled).toMatchObject([{ id: 'reminder-am' }]);
   });
 
   it('cancels a reminder that is turned off', async () => {
     const { notifications } = await openSettings({ settings: SETTINGS_WITH_REMINDER });
-    await press(/Morning reminder/);
+    await pressControl(/Morning reminder/);
 
-    await press('Turn off');
+    await pressControl('Turn off');
 
     expect(notifications.scheduled).toEqual([]);
   });
@@ -108,7 +108,7 @@ describe('reminders', () => {
   it('pauses reminders while notifications are turned off', async () => {
     const { notifications } = await openSettings({ settings: SETTINGS_WITH_REMINDER });
 
-    await press('Notifications', 'switch');
+    await pressControl('Notifications', 'switch');
 
     expect(notifications.scheduled).toEqual([]);
     expect(screen.getByText('Paused')).toBeOnTheScreen();
@@ -116,19 +116,19 @@ describe('reminders', () => {
 
   it('turns notifications on when a reminder is saved', async () => {
     await openSettings({ settings: { ...DEFAULT_SETTINGS, areNotificationsEnabled: false } });
-    await press(/Morning reminder/);
+    await pressControl(/Morning reminder/);
 
-    await press('Save reminder');
+    await pressControl('Save reminder');
 
     expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
   });
 
   it('keeps the sheet open when the write fails', async () => {
     const { storage } = await openSettings();
-    await press(/Morning reminder/);
+    await pressControl(/Morning reminder/);
     storage.shouldFailWrites = true;
 
-    await press('Save reminder');
+    await pressControl('Save reminder');
 
     expect(screen.getByText("Couldn't save. Try again")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save reminder' })).toBeOnTheScreen();
@@ -166,7 +166,7 @@ describe('a denied permission', () => {
   it('links to the system settings', async () => {
     const { device } = await openSettingsWithoutPermission();
 
-    await press(/Notifications are blocked/);
+    await pressControl(/Notifications are blocked/);
 
     expect(device.systemSettingsOpenCount).toBe(1);
   });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { STORE_TIMEOUT_MS } from '@/services/billing/BillingService';
 
 import type { FakeBilling } from '../../dev/FakeBilling';
-import { advanceTime, openTab, press, renderApp } from '../renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../renderApp';
 
 const TIMEOUT_MESSAGE = "Couldn't reach the store. Try again";
 
@@ -11,7 +11,7 @@ async function openUpgradeSheet(storeBehavior: Partial<FakeBilling> = {}): Promi
   const { billing } = await renderApp();
   Object.assign(billing, storeBehavior);
   await openTab('Settings');
-  await press('Upgrade');
+  await pressControl('Upgrade');
   return billing;
 }
 
@@ -40,10 +40,10 @@ describe('the price', () => {
 describe('Buy', () => {
   it('unlocks Pro', async () => {
     await openUpgradeSheet();
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     expect(screen.getByText('Pro is unlocked')).toBeOnTheScreen();
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText('Everything is unlocked')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('Buy', () => {
 
   it('is busy until it times out after 15 s', async () => {
     await openUpgradeSheet({ delayMs: 60_000 });
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     await advanceTime(14_999);
     expect(screen.getByRole('button', { name: /^Buy/ })).toBeBusy();
 
@@ -71,7 +71,7 @@ describe('Buy', () => {
 
   it('unlocks Pro for a purchase that completes after the timeout', async () => {
     const billing = await openUpgradeSheet({ delayMs: 20_000 });
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     await advanceTime(STORE_TIMEOUT_MS);
     expect(screen.getByText(TIMEOUT_MESSAGE)).toBeOnTheScreen();
 
@@ -84,7 +84,7 @@ describe('Buy', () => {
 
   it('shows no timeout while the payment sheet is open', async () => {
     await openUpgradeSheet({ paymentDurationMs: 60_000 });
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     await advanceTime(59_000);
     expect(screen.queryByText(TIMEOUT_MESSAGE)).toBeNull();
 
@@ -98,16 +98,16 @@ describe('Buy', () => {
     ['declined', 'The store declined the purchase'],
   ] as const)('can be tried again when the payment is %s', async (paymentOutcome, expectedText) => {
     await openUpgradeSheet({ paymentOutcome });
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Buy for $9.99' })).toBeEnabled();
   });
 
   it('unlocks Pro when a pending payment completes after the sheet has closed', async () => {
     const billing = await openUpgradeSheet({ paymentOutcome: 'pending' });
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
     expect(screen.getByText('Payment pending')).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Pro payment pending')).toBeOnTheScreen();
 
     billing.completePurchase();

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { JournalEntrySchema } from '../journal/journalEntry';
-import { ProductRecordSchema, ProductSummarySchema, TimestampSchema } from '../products/product';
+import { TimestampSchema } from '../commonSchemas';
+import { ProductRecordSchema, ProductSummarySchema } from '../products/product';
 import { SettingsSchema } from '../settings/settings';
 import type { UserData } from './userData';
 

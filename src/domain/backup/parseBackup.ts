@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { type Backup, BACKUP_APP_ID, BACKUP_FORMAT_VERSION, BackupSchema } from './backup';
 import { findExceededJsonLimit, type JsonLimit } from './findExceededJsonLimit';
-import { parseJson } from './parseJson';
+import { parseJson } from '../text/parseJson';
 
 const HeaderSchema = v.object({
   app: v.literal(BACKUP_APP_ID),

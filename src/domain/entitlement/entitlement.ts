@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { TimestampSchema } from '../products/product';
+import { TimestampSchema } from '../commonSchemas';
 
 export const EntitlementSchema = v.object({
   isPro: v.boolean(),

@@ -12,11 +12,12 @@ export const PRO_FEATURES = [
 
 export type ProFeature = (typeof PRO_FEATURES)[number];
 
-export function isFeatureUnlocked(entitlement: Entitlement, feature: ProFeature): boolean {
-  return entitlement.isPro || !PRO_FEATURES.includes(feature);
+/** True when all of `PRO_FEATURES` are unlocked. */
+export function hasProAccess(entitlement: Entitlement): boolean {
+  return entitlement.isPro;
 }
 
 /** `productCount` includes paused products, and can exceed the limit after a refund. */
 export function canAddProduct(entitlement: Entitlement, productCount: number): boolean {
-  return productCount < FREE_PRODUCT_LIMIT || isFeatureUnlocked(entitlement, 'unlimitedProducts');
+  return productCount < FREE_PRODUCT_LIMIT || hasProAccess(entitlement);
 }

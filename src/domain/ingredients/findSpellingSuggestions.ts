@@ -1,7 +1,8 @@
+import { capitalizeText } from '../text/capitalizeText';
 import { findEntryActives } from './findEntryActives';
 import { correctWord } from './spelling/correctWord';
 import { createWordSearch } from './spelling/createWordSearch';
-import { capitalizeText, matchCase } from './spelling/matchCase';
+import { matchCase } from './spelling/matchCase';
 import { separateWords } from './spelling/separateWords';
 import { ACTIVE_WORDS, isKnownWord } from './spelling/vocabulary';
 

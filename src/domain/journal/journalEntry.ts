@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { LocalDateSchema } from '../calendar/localDate';
-import { IdSchema } from '../products/product';
+import { IdSchema } from '../commonSchemas';
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export type Rating = (typeof RATINGS)[number];

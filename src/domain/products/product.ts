@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { WEEKDAYS } from '../calendar/weekday';
+import { IdSchema, TimestampSchema } from '../commonSchemas';
 import { ACTIVE_KEYS, type ActiveKey } from '../ingredients/activeKey';
 
 export const CATEGORIES = [
@@ -30,8 +31,6 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_INGREDIENTS_TEXT_LENGTH = 20_000;
 export const MAX_WAIT_SEC = 30 * 60;
 
-export const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
-export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
 export const WaitSecSchema = v.pipe(
   v.number(),
   v.integer(),

@@ -1,5 +1,5 @@
 import type { Product } from '../products/product';
 
-export function isSleepingMask({ category, name }: Product): boolean {
+export function isSleepingMask({ category, name }: Pick<Product, 'category' | 'name'>): boolean {
   return category === 'mask' && /sleeping|overnight/i.test(name);
 }

@@ -1,13 +1,8 @@
 import * as v from 'valibot';
 
 import { LocalDateSchema } from '../calendar/localDate';
-import {
-  IdSchema,
-  ProductSummarySchema,
-  SLOTS,
-  TimestampSchema,
-  WaitSecSchema,
-} from '../products/product';
+import { IdSchema, TimestampSchema } from '../commonSchemas';
+import { ProductSummarySchema, SLOTS, WaitSecSchema } from '../products/product';
 
 const RunStepSchema = v.object({ product: ProductSummarySchema, waitSec: WaitSecSchema });
 

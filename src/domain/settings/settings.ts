@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { SLOTS, TEXTURES, TimestampSchema, WaitSecSchema } from '../products/product';
+import { TimestampSchema } from '../commonSchemas';
+import { SLOTS, TEXTURES, WaitSecSchema } from '../products/product';
 
 const ReminderSchema = v.object({
   isEnabled: v.boolean(),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
 import { Screen } from '@/components/base/Screen';
-import { isFeatureUnlocked } from '@/domain/entitlement/proAccess';
+import { hasProAccess } from '@/domain/entitlement/proAccess';
 import { useEntitlementStore, useUpgradeStore } from '@/store/appContext';
 
 import { JournalIntro } from './JournalIntro';
@@ -16,9 +16,7 @@ interface JournalLockProps {
 
 /** Renders `children` with Pro, and explains the journal without it. */
 export function JournalLock({ header, isTab, children }: JournalLockProps): ReactElement {
-  const isUnlocked = useEntitlementStore((state) =>
-    isFeatureUnlocked(state.entitlement, 'journal'),
-  );
+  const isUnlocked = useEntitlementStore((state) => hasProAccess(state.entitlement));
   const requirePro = useUpgradeStore((state) => state.requirePro);
 
   if (isUnlocked) return children;

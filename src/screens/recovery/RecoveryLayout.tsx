@@ -14,9 +14,11 @@ export interface RecoveryNotice {
 export function RecoveryLayout({
   notice,
   footer,
+  children,
 }: {
   notice: RecoveryNotice;
   footer: ReactNode;
+  children?: ReactNode;
 }): ReactElement {
   return (
     <Screen footer={footer}>
@@ -26,6 +28,7 @@ export function RecoveryLayout({
           icon="shield-checkmark"
           message="Nothing has been deleted. Don’t uninstall Dewlayer, as that would erase your data."
         />
+        {children}
       </MessageState>
     </Screen>
   );

@@ -13,24 +13,23 @@ const NOTICE: RecoveryNotice = {
 };
 
 export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { progress, startBackup, resultDialog } = useSaveBackup();
+  const { progress, startBackup, resultNotice } = useSaveBackup();
   return (
-    <>
-      <RecoveryLayout
-        notice={NOTICE}
-        footer={
-          <>
-            <Button label="Try again" onPress={onRetry} />
-            <Button
-              label="Save a backup"
-              variant="secondary"
-              isLoading={progress !== null}
-              onPress={startBackup}
-            />
-          </>
-        }
-      />
-      {resultDialog}
-    </>
+    <RecoveryLayout
+      notice={NOTICE}
+      footer={
+        <>
+          <Button label="Try again" onPress={onRetry} />
+          <Button
+            label="Save a backup"
+            variant="secondary"
+            isLoading={progress !== null}
+            onPress={startBackup}
+          />
+        </>
+      }
+    >
+      {resultNotice}
+    </RecoveryLayout>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ProductShelf } from '@/components/domain/ProductShelf';
 import type { Product, Slot } from '@/domain/products/product';
@@ -26,7 +25,7 @@ export function RoutineHero({ slot, products }: RoutineHeroProps): ReactElement 
   const styles = useStyles();
   const isEmpty = products.length === 0;
   return (
-    <Animated.View key={slot} aria-hidden entering={FadeIn} style={styles.hero}>
+    <View aria-hidden style={styles.hero}>
       <SkyScenery slot={slot} />
       <View style={styles.shelf}>
         <ProductShelf
@@ -35,7 +34,7 @@ export function RoutineHero({ slot, products }: RoutineHeroProps): ReactElement 
         />
         <View style={styles.board} />
       </View>
-    </Animated.View>
+    </View>
   );
 }
 

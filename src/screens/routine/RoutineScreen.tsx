@@ -1,46 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 
-import type { StackNavigation } from '@/app/routes';
-import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Screen } from '@/components/base/Screen';
 import { ScreenTheme } from '@/components/base/ScreenTheme';
-import { MessageState } from '@/components/state/MessageState';
+import { getWeekday } from '@/domain/calendar/localDate';
 import { WEEKDAY_NAMES } from '@/domain/calendar/weekday';
+import { SLOTS } from '@/domain/products/product';
 import { buildRoutineSteps, type RoutineStep } from '@/domain/routine/buildRoutineSteps';
 import { getRoutineMoment } from '@/domain/routine/getRoutineMoment';
+import { selectRoutineProducts } from '@/domain/routine/selectRoutineProducts';
 import { formatCount } from '@/domain/text/formatCount';
 import { useProductStore, useRoutineSelectionStore, useSettingsStore } from '@/store/appContext';
 import { useCurrentTime } from '@/store/useCurrentTime';
+import { THEMES, useTheme } from '@/theme/theme';
 
-import { UnreadableRecordsNotice } from '../recovery/UnreadableRecordsNotice';
 import { useAddProduct } from '../useAddProduct';
-import { describeRoutine } from './describeRoutine';
-import { EmptyShelf } from './EmptyShelf';
+import { RoutineContent } from './RoutineContent';
 import { RoutineHeader } from './RoutineHeader';
-import { RoutineHero } from './RoutineHero';
-import { formatRoutineTime } from './routineNames';
 import { SkyBackground } from './SkyBackground';
+import { SlotPane } from './SlotPane';
 import { StartRoutineButton } from './StartRoutineButton';
-import { StepList } from './StepList';
-import { useRoutineReview } from './useRoutineReview';
-import { WeekRow } from './WeekRow';
 
 const TODAY_TITLES = { am: 'This morning', pm: 'Tonight' };
 /** The assumed time to apply one product, for the duration estimate. */
 const APPLICATION_SEC = 15;
 
 export function RoutineScreen(): ReactElement {
-  const navigation = useNavigation<StackNavigation>();
+  const systemTheme = useTheme();
   const { date: today, slot: currentSlot } = getRoutineMoment(useCurrentTime());
   const { date, slot, selectRoutine } = useRoutineSelectionStore((state) => state);
-  const hasProducts = useProductStore((state) => state.products.length > 0);
+  const deferredDate = useDeferredValue(date);
+  const products = useProductStore((state) => state.products);
   const waitSecByTexture = useSettingsStore((state) => state.settings.waitSecByTexture);
   const addProduct = useAddProduct();
-  const review = useRoutineReview({ date, slot });
-  const steps = buildRoutineSteps(review.routineProducts, waitSecByTexture);
-  const hasSteps = steps.length > 0;
+  const weekday = getWeekday(date);
+  const steps = buildRoutineSteps(
+    selectRoutineProducts(products, { slot, weekday }),
+    waitSecByTexture,
+  );
+  const hasProducts = products.length > 0;
 
   useEffect(() => {
     selectRoutine({ date: today, slot: currentSlot });
@@ -53,7 +51,7 @@ export function RoutineScreen(): ReactElement {
         background={<SkyBackground slot={slot} />}
         header={
           <RoutineHeader
-            title={date === today ? TODAY_TITLES[slot] : WEEKDAY_NAMES[review.weekday]}
+            title={date === today ? TODAY_TITLES[slot] : WEEKDAY_NAMES[weekday]}
             subtitle={hasProducts ? summarizeSteps(steps) : 'Your shelf is empty'}
             slot={slot}
             onSlotChange={(newSlot) => selectRoutine({ slot: newSlot })}
@@ -61,45 +59,25 @@ export function RoutineScreen(): ReactElement {
         }
         footer={
           hasProducts ? (
-            <StartRoutineButton date={date} slot={slot} hasSteps={hasSteps} />
+            <StartRoutineButton date={date} slot={slot} hasSteps={steps.length > 0} />
           ) : (
             <Button label="Add a product" icon="add" onPress={addProduct} />
           )
         }
       >
-        <RoutineHero slot={slot} products={review.routineProducts} />
-        <UnreadableRecordsNotice />
-        {hasProducts ? (
-          <>
-            <Banner
-              {...describeRoutine(review, today)}
-              onPress={() => navigation.navigate('ConflictReport', { date, slot })}
-            />
-            <WeekRow
+        {SLOTS.map((paneSlot) => (
+          <SlotPane
+            key={paneSlot}
+            isActive={paneSlot === slot}
+            theme={paneSlot === 'pm' ? THEMES.dark : systemTheme}
+          >
+            <RoutineContent
+              date={paneSlot === slot ? date : deferredDate}
+              slot={paneSlot}
               today={today}
-              selectedDate={date}
-              warnings={review.weekWarnings.filter((warning) => warning.slot === slot)}
-              onSelect={(newDate) => selectRoutine({ date: newDate })}
             />
-            {hasSteps ? (
-              <StepList
-                steps={steps}
-                review={review}
-                onOpenProduct={(productId) => navigation.navigate('ProductEdit', { productId })}
-              />
-            ) : (
-              <MessageState
-                icon="leaf-outline"
-                title={`Nothing planned ${formatRoutineTime(review, today)}`}
-                message="Let your skin rest, or add a product for this time."
-              >
-                <Button label="Add a product" icon="add" variant="secondary" onPress={addProduct} />
-              </MessageState>
-            )}
-          </>
-        ) : (
-          <EmptyShelf />
-        )}
+          </SlotPane>
+        ))}
       </Screen>
     </ScreenTheme>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { Slot } from '@/domain/products/product';
 import { ILLUSTRATION_COLORS } from '@/theme/illustrationColors';
@@ -52,10 +52,8 @@ function MorningScenery(): ReactElement {
       />
       <Circle cx={358} cy={43} r={22} fill={ILLUSTRATION_COLORS.sun} />
       <G fill={ILLUSTRATION_COLORS.cloud} opacity={isDark ? 0.16 : 0.65}>
-        <Rect x={-14} y={24} width={50} height={24} rx={12} />
-        <Rect x={-14} y={35} width={72} height={18} rx={9} />
-        <Rect x={358} y={52} width={46} height={20} rx={10} />
-        <Rect x={344} y={61} width={64} height={16} rx={8} />
+        <Path d="M-2 24h26a12 12 0 0 1 12 11h13a9 9 0 0 1 0 18H-2z" />
+        <Path d="M392 52h-24a10 10 0 0 0-10 9h-6a8 8 0 0 0 0 16h40z" />
       </G>
     </G>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/base/Card';
 import { Divider } from '@/components/base/Divider';
 import { ListRow } from '@/components/base/ListRow';
 import { Toggle } from '@/components/base/Toggle';
-import { isFeatureUnlocked } from '@/domain/entitlement/proAccess';
+import { hasProAccess } from '@/domain/entitlement/proAccess';
 import { useSaveFailureToast } from '@/screens/useSaveFailureToast';
 import { useEntitlementStore, useNotificationStore, useSettingsStore } from '@/store/appContext';
 
@@ -18,7 +18,7 @@ export function RoutineSettings(): ReactElement {
   const { areNotificationsEnabled, reminders } = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const requestPermission = useNotificationStore((state) => state.requestPermission);
-  const hasRunner = useEntitlementStore((state) => isFeatureUnlocked(state.entitlement, 'runner'));
+  const hasRunner = useEntitlementStore((state) => hasProAccess(state.entitlement));
   const showSaveFailure = useSaveFailureToast();
 
   async function setNotificationsEnabled(isEnabled: boolean): Promise<void> {

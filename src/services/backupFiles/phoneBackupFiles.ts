@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { BackupFileService } from './BackupFileService';
 
@@ -17,19 +16,15 @@ function removeCacheDirectory(name: string): void {
 export const phoneBackupFiles: BackupFileService = {
   shareFile: async (fileName, text) => {
     const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, fileName);
-    try {
-      file.create({ intermediates: true, overwrite: true });
-      file.write(text);
-      await shareAsync(file.uri, {
-        mimeType: 'application/json',
-        UTI: 'public.json',
-        dialogTitle: 'Save a backup',
-      });
-    } finally {
-      // On Android the receiving app may read the file after shareAsync resolves, so the file
-      // stays until removeTemporaryFiles runs.
-      if (Platform.OS === 'ios') removeCacheDirectory(SHARE_DIRECTORY_NAME);
-    }
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    // The receiving app may read the file after this resolves, so it stays until
+    // removeTemporaryFiles runs.
+    await shareAsync(file.uri, {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+      dialogTitle: 'Save a backup',
+    });
   },
 
   pickFile: async (maxByteCount) => {

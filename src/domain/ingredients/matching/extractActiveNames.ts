@@ -1,4 +1,4 @@
-import { capitalizeText } from '../spelling/matchCase';
+import { capitalizeText } from '../../text/capitalizeText';
 import { findEntryAliases } from './findEntryAliases';
 
 const PERCENTAGE = '\\d{0,3}[.,]?\\d{1,3} ?%';

@@ -7,9 +7,10 @@ import { Dialog } from '@/components/base/Dialog';
 import { Header } from '@/components/base/Header';
 import { Screen } from '@/components/base/Screen';
 import { ErrorBanner } from '@/components/state/ErrorBanner';
+import { hasProAccess } from '@/domain/entitlement/proAccess';
 import { buildEntry } from '@/domain/journal/entryDraft';
 import { formatFullDate } from '@/domain/journal/formatJournalDate';
-import { useServices, useUpgradeStore } from '@/store/appContext';
+import { useEntitlementStore, useServices, useUpgradeStore } from '@/store/appContext';
 
 import { useDiscardGuard } from '../../useDiscardGuard';
 import { useToday } from '../useToday';
@@ -25,6 +26,7 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
   const navigation = useNavigation();
   const { device } = useServices();
   const today = useToday();
+  const isUnlocked = useEntitlementStore((state) => hasProAccess(state.entitlement));
   const requirePro = useUpgradeStore((state) => state.requirePro);
   const { date, savedEntry, initialDraft, draft, ...form } = useEntryDraft(params);
   const { discardDialog, closeScreen } = useDiscardGuard(form.hasUnsavedChanges);
@@ -46,7 +48,10 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
     setIsSubmitted(true);
     if (!entry) return;
     // Pro is checked here, so that a refund during an edit does not discard the draft.
-    requirePro('journal', () => (savedEntry ? setConfirmation('overwrite') : saveAndClose(entry)));
+    if (!savedEntry) requirePro('journal', () => saveAndClose(entry));
+    else if (isUnlocked) setConfirmation('overwrite');
+    // No continuation: iOS cannot open the overwrite dialog while the sheet closes.
+    else requirePro('journal');
   }
 
   function confirmOverwrite(): void {
@@ -61,6 +66,7 @@ export function EntryForm({ params }: { params: StackParams['JournalEntry'] }): 
 
   return (
     <Screen
+      hasInputs
       header={
         <Header
           title="Journal entry"

@@ -12,7 +12,7 @@ import { LEVEL_STYLES } from '@/components/domain/levelStyles';
 import { SLOT_STYLES } from '@/components/domain/productLabels';
 import { addLocalDays } from '@/domain/calendar/localDate';
 import { WEEKDAY_NAMES } from '@/domain/calendar/weekday';
-import { isFeatureUnlocked } from '@/domain/entitlement/proAccess';
+import { hasProAccess } from '@/domain/entitlement/proAccess';
 import type { WeekWarning } from '@/domain/interactions/findWeekWarnings';
 import { needsSunscreenTip } from '@/domain/interactions/needsSunscreenTip';
 import { getRoutineMoment } from '@/domain/routine/getRoutineMoment';
@@ -34,9 +34,7 @@ export function ConflictReportScreen({
   const review = useRoutineReview(route.params);
   const { weekday, slot, otherWarning } = review;
   const hasSunscreenTip = useProductStore((state) => needsSunscreenTip(state.products, weekday));
-  const areSynergiesUnlocked = useEntitlementStore((state) =>
-    isFeatureUnlocked(state.entitlement, 'synergies'),
-  );
+  const areSynergiesUnlocked = useEntitlementStore((state) => hasProAccess(state.entitlement));
   const rows = useMemo(
     () => listReportRows(review, areSynergiesUnlocked),
     [areSynergiesUnlocked, review],

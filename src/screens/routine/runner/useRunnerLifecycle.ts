@@ -19,6 +19,9 @@ type NavigationRef = NavigationContainerRefWithCurrent<StackParams>;
 /** A wait that ended longer ago than this ended while the app was suspended, and gets no haptic. */
 const MAX_HAPTIC_DELAY_MS = 2000;
 
+/** A tap leaves these open: they hold unsaved input, and possibly an open sheet. */
+const FORM_ROUTE_NAMES = ['ProductEdit', 'LabelScanner', 'JournalEntry'];
+
 /** Keeps a run going on every screen. Call it once, when `navigationRef` is ready. */
 export function useRunnerLifecycle(navigationRef: NavigationRef): void {
   // Timers do not run while the app is suspended.
@@ -88,6 +91,7 @@ function useNotificationNavigation(navigationRef: NavigationRef): void {
   });
 
   const handleTap = useEffectEvent(() => {
+    if (FORM_ROUTE_NAMES.includes(navigationRef.getCurrentRoute()?.name ?? '')) return;
     if (hasActiveRun) openActiveRun();
     else navigationRef.navigate('Tabs', { screen: 'Routine' }, { pop: true });
   });

@@ -2,6 +2,7 @@ import { formatWeekdays, type Weekday, WEEKDAYS } from '@/domain/calendar/weekda
 import { type Product, type Slot, SLOTS } from '@/domain/products/product';
 import { getProductRoutines, listRoutines, type RoutineSet } from '@/domain/routine/routineSet';
 import { formatCount } from '@/domain/text/formatCount';
+import { capitalizeText } from '@/domain/text/capitalizeText';
 
 const SLOT_NOUNS: Record<Slot, string> = { am: 'morning', pm: 'night' };
 
@@ -48,8 +49,4 @@ function formatSlots(
     if (weekdays.length === WEEKDAYS.length) return `every ${SLOT_NOUNS[slot]}`;
     return formatPartialWeek(weekdays, SLOT_NOUNS[slot]);
   }).join(' and ');
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -10,7 +10,7 @@ import { useSaveBackup } from './useSaveBackup';
 
 export function SaveBackupRow(): ReactElement {
   const lastBackupAt = useSettingsStore((state) => state.settings.lastBackupAt);
-  const { progress, startBackup, resultDialog } = useSaveBackup();
+  const { progress, startBackup, resultNotice } = useSaveBackup();
   const isSaving = progress !== null;
   const status = lastBackupAt ? `Last backup ${formatBackupDate(lastBackupAt)}` : 'No backup yet';
   return (
@@ -29,7 +29,7 @@ export function SaveBackupRow(): ReactElement {
         isDisabled={isSaving}
         onPress={startBackup}
       />
-      {resultDialog}
+      {resultNotice}
     </>
   );
 }

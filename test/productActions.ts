@@ -1,4 +1,4 @@
-import { openTab, press, typeText } from './renderApp';
+import { openTab, pressControl, typeText } from './renderApp';
 
 interface ProductFields {
   name: string;
@@ -17,20 +17,20 @@ export async function fillProductForm({
   usage,
 }: ProductFields) {
   await openTab('Products');
-  await press('Add');
+  await pressControl('Add');
   await typeText('Name', name);
   if (ingredients) await typeText('Ingredients', ingredients);
   if (category) await chooseOption('Category', category);
   if (texture) await chooseOption('Texture', texture);
-  if (usage) await press(usage, 'radio');
+  if (usage) await pressControl(usage, 'radio');
 }
 
 export async function addProduct(fields: ProductFields) {
   await fillProductForm(fields);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function chooseOption(fieldLabel: string, optionLabel: string) {
-  await press(new RegExp(`^${fieldLabel}:`));
-  await press(optionLabel, 'radio');
+  await pressControl(new RegExp(`^${fieldLabel}:`));
+  await pressControl(optionLabel, 'radio');
 }
