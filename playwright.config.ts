@@ -4,7 +4,7 @@ import { findChromium } from './scripts/findChromium';
 
 const PORT = 8203;
 /** Set this to use a running `npm run dev` in place of a new export. */
-const { PREVIEW_URL: previewUrl }: NodeJS.Dict<string> = process.env;
+const previewUrl = process.env.PREVIEW_URL as string | undefined;
 
 export default defineConfig({
   testDir: 'e2e',

@@ -5,10 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
+  const environment: NodeJS.Dict<string> = process.env;
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    environment.CHROMIUM_PATH ??
+    (environment.PATH ?? '')
+      .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');

@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { JournalScreen } from '@/screens/journal/JournalScreen';
@@ -27,9 +27,14 @@ const TAB_ICONS = {
 } as const;
 
 export function TabNavigator(): ReactElement {
+  const isEvening = useRoutineSelectionStore((state) => state.slot === 'pm');
+  // The tab bar changes colour in a background render, after the AM/PM toggle has responded.
+  return <Tabs isEvening={useDeferredValue(isEvening)} />;
+}
+
+const Tabs = memo(function Tabs({ isEvening }: { isEvening: boolean }): ReactElement {
   const systemTheme = useTheme();
   const insets = useSafeAreaInsets();
-  const isEvening = useRoutineSelectionStore((state) => state.slot === 'pm');
 
   function getTabOptions(tabName: keyof TabParams): BottomTabNavigationOptions {
     const { colors } = tabName === 'Routine' && isEvening ? THEMES.dark : systemTheme;
@@ -62,4 +67,4 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
-}
+});

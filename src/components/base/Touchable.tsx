@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,9 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+
+/** False inside content that is mounted but hidden, which a keyboard must skip. */
+export const FocusableContext = createContext(true);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -20,9 +23,11 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const isFocusable = useContext(FocusableContext);
   return (
     <Pressable
       role={role}
+      tabIndex={isFocusable ? undefined : -1}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
       {...pressableProps}
     />

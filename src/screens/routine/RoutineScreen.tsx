@@ -1,4 +1,5 @@
 import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Screen } from '@/components/base/Screen';
@@ -65,19 +66,21 @@ export function RoutineScreen(): ReactElement {
           )
         }
       >
-        {SLOTS.map((paneSlot) => (
-          <SlotPane
-            key={paneSlot}
-            isActive={paneSlot === slot}
-            theme={paneSlot === 'pm' ? THEMES.dark : systemTheme}
-          >
-            <RoutineContent
-              date={paneSlot === slot ? date : deferredDate}
-              slot={paneSlot}
-              today={today}
-            />
-          </SlotPane>
-        ))}
+        <View style={styles.panes}>
+          {SLOTS.map((paneSlot) => (
+            <SlotPane
+              key={paneSlot}
+              isActive={paneSlot === slot}
+              theme={paneSlot === 'pm' ? THEMES.dark : systemTheme}
+            >
+              <RoutineContent
+                date={paneSlot === slot ? date : deferredDate}
+                slot={paneSlot}
+                today={today}
+              />
+            </SlotPane>
+          ))}
+        </View>
       </Screen>
     </ScreenTheme>
   );
@@ -88,3 +91,7 @@ function summarizeSteps(steps: RoutineStep[]): string {
   const durationSec = steps.reduce((sum, { waitSec }) => sum + waitSec + APPLICATION_SEC, 0);
   return `${formatCount(steps.length, 'step')} · about ${Math.ceil(durationSec / 60)} min`;
 }
+
+const styles = StyleSheet.create({
+  panes: { flexGrow: 1 },
+});

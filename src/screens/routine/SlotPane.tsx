@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { FocusableContext } from '@/components/base/Touchable';
 import { ANIMATION_DURATION_MS, SPACING } from '@/theme/metrics';
 import { type Theme, ThemeContext } from '@/theme/theme';
 
@@ -17,17 +18,27 @@ interface SlotPaneProps {
  */
 export function SlotPane({ isActive, theme, children }: SlotPaneProps): ReactElement {
   const isAfterFirstRender = useDeferredValue(true, false);
+  const isFocusable = useDeferredValue(isActive);
   const fade = useAnimatedStyle(() => ({
     opacity: withTiming(isActive ? 1 : 0, { duration: ANIMATION_DURATION_MS }),
   }));
   return (
-    <Animated.View style={[isActive ? styles.active : styles.inactive, fade]}>
-      <ThemeContext value={theme}>{(isActive || isAfterFirstRender) && children}</ThemeContext>
+    <Animated.View
+      aria-hidden={!isActive}
+      style={[styles.pane, isActive ? styles.active : styles.inactive, fade]}
+    >
+      <ThemeContext value={theme}>
+        <FocusableContext value={isFocusable}>
+          {(isActive || isAfterFirstRender) && children}
+        </FocusableContext>
+      </ThemeContext>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  active: { flexGrow: 1, gap: SPACING.md },
-  inactive: { display: 'none' },
+  pane: { gap: SPACING.md },
+  active: { flexGrow: 1 },
+  // Unlike display: 'none', this keeps the native views and their layout.
+  inactive: { height: 0, overflow: 'hidden' },
 });
