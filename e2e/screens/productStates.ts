@@ -102,6 +102,7 @@ const STATE_DEFINITIONS = [
     expectedText: 'Lock schedule',
     open: async (page) => {
       await openProducts(page, PRO_SAMPLE);
+      await page.getByRole('searchbox').fill('clay');
       await pressButton(page, /^Sulfur Clay Mask/);
       await pressButton(page, /^Schedule/);
       await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();

@@ -42,7 +42,11 @@ export function Header({
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="caption" color={subtitleColor}>
+          <AppText
+            variant="caption"
+            color={subtitleColor}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

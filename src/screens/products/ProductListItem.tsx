@@ -54,14 +54,14 @@ export const ProductListItem = memo(function ProductListItem({
         <AppText variant="caption" color="textSecondary">
           {formatProductType(product)}
         </AppText>
-        <View style={styles.details}>
+        <View style={!isNarrow && styles.details}>
           {product.brand && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.brand}>
               {product.brand}
             </AppText>
           )}
-          <AppText variant="caption" color="textSecondary">
-            {product.brand ? `\u00a0· ${ingredientCount}` : ingredientCount}
+          <AppText variant="caption" color="textSecondary" style={styles.ingredientCount}>
+            {product.brand && !isNarrow ? `\u00a0· ${ingredientCount}` : ingredientCount}
           </AppText>
         </View>
         {inlineTags.length > 0 && (
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },
   details: { flexDirection: 'row' },
   brand: { flexShrink: 1 },
+  ingredientCount: { flexShrink: 0 },
   inlineTags: { paddingTop: SPACING.xs },
   slotTags: { alignItems: 'flex-end', gap: 6 },
 });

@@ -10,9 +10,13 @@ import { useSaveBackup } from './useSaveBackup';
 
 export function SaveBackupRow(): ReactElement {
   const lastBackupAt = useSettingsStore((state) => state.settings.lastBackupAt);
-  const { progress, startBackup, resultNotice } = useSaveBackup();
+  const { progress, hasFailed, startBackup, resultNotice } = useSaveBackup();
   const isSaving = progress !== null;
-  const status = lastBackupAt ? `Last backup ${formatBackupDate(lastBackupAt)}` : 'No backup yet';
+  const lastBackup = lastBackupAt
+    ? `Last backup ${formatBackupDate(lastBackupAt)}`
+    : 'No backup yet';
+  // The notice below the row can be outside the viewport.
+  const status = hasFailed ? 'Not saved' : lastBackup;
   return (
     <>
       <ListRow

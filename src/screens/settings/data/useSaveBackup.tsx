@@ -29,6 +29,7 @@ const FAILED_NOTICE = {
 interface SaveBackupFlow {
   /** From 0 to 1 while a backup is being made, otherwise null. */
   progress: number | null;
+  hasFailed: boolean;
   startBackup: () => void;
   /** Not a dialog: iOS can resolve the share with its sheet still open, and then shows no modal. */
   resultNotice: ReactElement | false;
@@ -52,6 +53,7 @@ export function useSaveBackup(): SaveBackupFlow {
 
   return {
     progress,
+    hasFailed: hasResult && !savedBackup,
     startBackup: () => void runBackup(),
     resultNotice: hasResult && (
       <View style={styles.result}>
