@@ -167,6 +167,16 @@ describe('highlight lines above a list', () => {
     expect(parseIngredientList(text)).toEqual(LIST.split(', '));
   });
 
+  test('reads highlights that lost their line breaks', () => {
+    const text = `-Vitamin A: Comes from fruit oils. -Squalane: Softens the skin. ${LIST}`;
+    expect(parseIngredientList(text)).toEqual(LIST.split(', '));
+  });
+
+  test('keeps a highlighted acid ahead of the list that also holds it', () => {
+    const text = `-Lactic Acid: Smooths the skin.\n${LIST}, Lactic Acid`;
+    expect(parseIngredientList(text)[0]).toBe('Lactic Acid');
+  });
+
   test.each(['Bakuchiol 1%', 'Salicylic Acid'])('keeps the subject %j', (subject) => {
     const text = `-${subject}: Clears the skin.\n\n${LIST}`;
     expect(parseIngredientList(text)).toEqual([subject, ...LIST.split(', ')]);
