@@ -16,7 +16,7 @@ export interface ProductDraft {
   changes: Partial<ProductRecord>;
 }
 
-export type ProductErrors = Partial<Record<keyof ProductRecord, string>>;
+type ProductErrors = Partial<Record<keyof ProductRecord, string>>;
 
 export function createBlankRecord(id: string, time: Date): ProductRecord {
   const createdAt = time.toISOString();
@@ -87,6 +87,11 @@ export function validateProduct(
   }
   if (ingredientsError) errors.ingredientsText = ingredientsError;
   return { errors };
+}
+
+export function findProductErrors(record: ProductRecord): ProductErrors {
+  const validation = validateProduct(record);
+  return 'errors' in validation ? validation.errors : {};
 }
 
 function normalizeWhitespace(text: string): string {

@@ -20,7 +20,7 @@ export function describeWeekWarning(warning: WeekWarning, today: LocalDate): str
   return `There’s ${subject} ${formatRoutineTime(warning, today)}`;
 }
 
-/** Returns the routine's banner. It is green only when every product was checked. */
+/** Returns the routine's banner. It is green only when all of its products were checked. */
 export function describeRoutine(review: RoutineReview, today: LocalDate): BannerProps {
   const { findings, uncheckedProducts, otherWarning } = review;
   const routineTime = formatRoutineTime(review, today);

@@ -24,14 +24,29 @@ export interface RoutineReview {
   otherWarning: WeekWarning | undefined;
 }
 
+interface WeekReview {
+  weekWarnings: WeekWarning[];
+  allUncheckedProducts: Product[];
+}
+
+const weekReviewByProducts = new WeakMap<Product[], WeekReview>();
+
+/** Computed once per product list, for both slots of the Routine tab and for the report. */
+function getWeekReview(products: Product[]): WeekReview {
+  const weekReview = weekReviewByProducts.get(products) ?? {
+    weekWarnings: findWeekWarnings(products),
+    allUncheckedProducts: products.filter(
+      (product) => !product.isPaused && getUncheckedReason(product) !== null,
+    ),
+  };
+  weekReviewByProducts.set(products, weekReview);
+  return weekReview;
+}
+
 export function useRoutineReview({ date, slot }: RoutineMoment): RoutineReview {
   const products = useProductStore((state) => state.products);
-  const weekWarnings = useMemo(() => findWeekWarnings(products), [products]);
-  const allUncheckedProducts = useMemo(
-    () => products.filter((product) => !product.isPaused && getUncheckedReason(product) !== null),
-    [products],
-  );
   return useMemo(() => {
+    const { weekWarnings, allUncheckedProducts } = getWeekReview(products);
     const weekday = getWeekday(date);
     const routineProducts = selectRoutineProducts(products, { slot, weekday });
     const uncheckedProducts = routineProducts.filter((product) =>
@@ -50,5 +65,5 @@ export function useRoutineReview({ date, slot }: RoutineMoment): RoutineReview {
       weekWarnings,
       otherWarning: otherWarnings.find(({ level }) => level === 'avoid') ?? otherWarnings[0],
     };
-  }, [allUncheckedProducts, date, products, slot, weekWarnings]);
+  }, [date, products, slot]);
 }

@@ -9,10 +9,9 @@ import { Screen } from '@/components/base/Screen';
 import { TextField } from '@/components/base/TextField';
 import { ErrorBanner } from '@/components/state/ErrorBanner';
 import { DELETE_FAILED_MESSAGE, SAVE_FAILED_MESSAGE } from '@/components/state/writeMessages';
-import { validateIngredientsText } from '@/domain/ingredients/validateIngredientsText';
 import {
+  findProductErrors,
   hasDraftChanges,
-  type ProductErrors,
   validateProduct,
 } from '@/domain/products/productDraft';
 import { useProductStore, useUpgradeStore } from '@/store/appContext';
@@ -28,7 +27,7 @@ export function ProductEditScreen({
   navigation,
   route,
 }: StackScreenProps<'ProductEdit'>): ReactElement {
-  const { draft, record, product, changeFields } = useProductForm(route.params);
+  const { draft, record, product, ingredientsError, changeFields } = useProductForm(route.params);
   const saveProduct = useProductStore((state) => state.saveProduct);
   const deleteProduct = useProductStore((state) => state.deleteProduct);
   const requirePro = useUpgradeStore((state) => state.requirePro);
@@ -38,15 +37,14 @@ export function ProductEditScreen({
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [writeError, setWriteError] = useState<string | null>(null);
 
-  const validation = validateProduct(record);
-  const errors: ProductErrors = wasSubmitted && 'errors' in validation ? validation.errors : {};
-  const ingredientsError = validateIngredientsText(record.ingredientsText);
+  const errors = wasSubmitted ? findProductErrors(record) : {};
   const footerError =
     Object.keys(errors).length > 0 ? 'Check the fields marked in red' : writeError;
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     setWasSubmitted(true);
+    const validation = validateProduct(record);
     if ('errors' in validation) return;
     setIsSaving(true);
     setWriteError(null);

@@ -13,6 +13,7 @@ interface ProductForm {
   record: ProductRecord;
   /** `record` with its derived fields. Text past the limits is not analysed. */
   product: Product;
+  ingredientsError: string | null;
   changeFields: (changes: Partial<ProductRecord>) => void;
 }
 
@@ -37,26 +38,23 @@ export function useProductForm({
   }, []);
 
   const record = useMemo(() => resolveDraft(draft), [draft]);
+  const { ingredientsText } = record;
+  const ingredientsError = useMemo(
+    () => validateIngredientsText(ingredientsText),
+    [ingredientsText],
+  );
   const product = useMemo(
-    () =>
-      buildProduct(
-        validateIngredientsText(record.ingredientsText)
-          ? { ...record, ingredientsText: '' }
-          : record,
-      ),
-    [record],
+    () => buildProduct(ingredientsError ? { ...record, ingredientsText: '' } : record),
+    [ingredientsError, record],
   );
 
   if (scannedLabel && scannedLabel !== mergedLabel) {
-    const { ingredientsText, isOrderUnknown } = mergeIntoIngredientsText(
-      record.ingredientsText,
-      scannedLabel.ingredientNames,
-    );
+    const merge = mergeIntoIngredientsText(ingredientsText, scannedLabel.ingredientNames);
     setMergedLabel(scannedLabel);
-    changeFields({ ingredientsText });
-    if (isOrderUnknown || scannedLabel.isOrderUnknown)
+    changeFields({ ingredientsText: merge.ingredientsText });
+    if (merge.isOrderUnknown || scannedLabel.isOrderUnknown)
       changeFields({ isIngredientOrderUnknown: true });
   }
 
-  return { draft, record, product, changeFields };
+  return { draft, record, product, ingredientsError, changeFields };
 }
